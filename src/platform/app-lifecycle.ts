@@ -1,0 +1,10 @@
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+  hideSplashScreen(): void;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
+}

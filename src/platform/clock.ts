@@ -1,0 +1,5 @@
+export interface Clock {
+  getEpochMilliseconds(): number;
+  /** An IANA name. It can change while the app runs. */
+  getTimeZone(): string;
+}
