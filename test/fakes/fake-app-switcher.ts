@@ -1,0 +1,13 @@
+import type { AppSwitcher } from '@/platform/app-switcher';
+
+export class FakeAppSwitcher implements AppSwitcher {
+  isPreviewHidden = false;
+
+  async hidePreview(): Promise<void> {
+    this.isPreviewHidden = true;
+  }
+
+  async showPreview(): Promise<void> {
+    this.isPreviewHidden = false;
+  }
+}
