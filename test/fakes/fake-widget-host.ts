@@ -1,0 +1,86 @@
+import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
+import type { CommonInternalProps } from 'react-native-android-widget/src/widgets/utils/common-internal.props';
+
+import type {
+  WidgetHost,
+  WidgetInstance,
+  WidgetName,
+  WidgetTaskHandler,
+  WidgetViews,
+} from '@/platform/widget-host';
+
+/** A node of the tree that the library sends to its native renderer. */
+export interface WidgetNode {
+  type: string;
+  props: CommonInternalProps & {
+    orientation?: 'VERTICAL' | 'HORIZONTAL';
+    gravity?: number;
+    text?: string;
+    color?: string;
+    fontSize?: number;
+    fontWeight?: string;
+    textAlign?: 'left' | 'center' | 'right';
+    maxLines?: number;
+    truncate?: string;
+  };
+  children: WidgetNode[];
+}
+
+export interface WidgetTrees {
+  light: WidgetNode;
+  dark: WidgetNode;
+}
+
+export class FakeWidgetHost implements WidgetHost {
+  /** The latest drawing of each widget, by widget id. */
+  readonly treesByWidgetId = new Map<number, WidgetTrees>();
+  /** The links that clicks have opened. */
+  readonly openedUris: string[] = [];
+  isDrawFailing = false;
+  onDraw: (() => void) | null = null;
+  private readonly widgets: WidgetInstance[] = [];
+  private taskHandler: WidgetTaskHandler | null = null;
+
+  async addWidget(name: WidgetName, size: { width: number; height: number }): Promise<WidgetInstance> {
+    const widget = { name, id: this.widgets.length + 1, ...size };
+    this.widgets.push(widget);
+    await this.taskHandler?.({ widget, click: null });
+    return widget;
+  }
+
+  async resizeWidget(widget: WidgetInstance, size: { width: number; height: number }): Promise<void> {
+    await this.taskHandler?.({ widget: Object.assign(widget, size), click: null });
+  }
+
+  /** The system's update broadcast, which arrives at midnight and every 30 minutes. */
+  async broadcastUpdate(): Promise<void> {
+    await Promise.all(this.widgets.map((widget) => this.taskHandler?.({ widget, click: null })));
+  }
+
+  /** As in the library, OPEN_URI is handled natively and starts no task. */
+  async clickNode(widget: WidgetInstance, { props }: WidgetNode): Promise<void> {
+    const { clickAction, clickActionData = {} } = props;
+    if (clickAction === undefined) throw new Error('The node has no clickAction');
+    if (clickAction === 'OPEN_URI') this.openedUris.push(String(clickActionData.uri));
+    else if (clickAction !== 'OPEN_APP') {
+      await this.taskHandler?.({ widget, click: { action: clickAction, data: clickActionData } });
+    }
+  }
+
+  async listWidgets(): Promise<WidgetInstance[]> {
+    return [...this.widgets];
+  }
+
+  async drawWidget(widget: WidgetInstance, { light, dark }: WidgetViews): Promise<void> {
+    if (this.isDrawFailing) throw new Error(`Drawing widget ${widget.id} failed`);
+    this.treesByWidgetId.set(widget.id, {
+      light: buildWidgetTree(light) as WidgetNode,
+      dark: buildWidgetTree(dark) as WidgetNode,
+    });
+    this.onDraw?.();
+  }
+
+  registerTaskHandler(handler: WidgetTaskHandler): void {
+    this.taskHandler = handler;
+  }
+}
