@@ -9,4 +9,9 @@ export interface SqliteConnection {
 export interface SqliteStorage {
   /** Opens the app's database file, and creates it when it is missing. */
   openConnection(): Promise<SqliteConnection>;
+  /**
+   * Moves the closed database file and its journal, in one step, to the new directory `destinationDirectory`.
+   * The next `openConnection` creates an empty database.
+   */
+  moveDatabaseFiles(destinationDirectory: string): Promise<void>;
 }

@@ -1,4 +1,7 @@
+import { mkdirSync, renameSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
+import { fileURLToPath } from 'node:url';
 
 import type { SqliteConnection, SqliteStorage, SqlValue } from '@/platform/sqlite';
 
@@ -7,9 +10,11 @@ export class NodeSqliteStorage implements SqliteStorage {
   /** Called before each statement. Throw from it to simulate a failure. */
   beforeStatement: (sql: string) => void = () => undefined;
 
+  /** A database file needs a directory of its own, as on the phone. */
   constructor(readonly filePath = ':memory:') {}
 
   async openConnection(): Promise<SqliteConnection> {
+    mkdirSync(dirname(this.filePath), { recursive: true });
     // expo-sqlite leaves foreign keys off, unlike node:sqlite.
     const database = new DatabaseSync(this.filePath, { enableForeignKeyConstraints: false });
     return {
@@ -20,6 +25,11 @@ export class NodeSqliteStorage implements SqliteStorage {
       },
       closeAsync: async () => database.close(),
     };
+  }
+
+  async moveDatabaseFiles(destinationDirectory: string): Promise<void> {
+    if (this.filePath === ':memory:') throw new Error('An in-memory database has no files to move');
+    renameSync(dirname(this.filePath), fileURLToPath(destinationDirectory));
   }
 
   /** Makes every INSERT, UPDATE and DELETE fail as on a full disk. */
