@@ -1,0 +1,51 @@
+import {
+  buildAxisStyle,
+  buildBaseOption,
+  buildValueAxis,
+  type ChartOption,
+  type ChartTheme,
+} from './chart-option';
+
+export interface ComparisonSeries {
+  /** Null leaves a gap in the line. */
+  counts: readonly (number | null)[];
+  color: string;
+  /** A dashed line also has diamonds in place of circles, so that two series differ without colour. */
+  isDashed: boolean;
+}
+
+export interface ComparisonChartData {
+  labels: readonly string[];
+  series: readonly ComparisonSeries[];
+  selectedIndex: number;
+}
+
+export function buildComparisonChartOption(data: ComparisonChartData, theme: ChartTheme): ChartOption {
+  const { labels, series, selectedIndex } = data;
+  const axisStyle = buildAxisStyle(theme);
+  return {
+    ...buildBaseOption({ top: 10, horizontal: 0 }),
+    xAxis: {
+      ...axisStyle,
+      type: 'category',
+      data: [...labels],
+      inverse: theme.isRtl,
+      // Every third label, counted from the last month.
+      axisLabel: {
+        ...axisStyle.axisLabel,
+        margin: 12,
+        interval: (index) => (labels.length - index) % 3 === 1,
+      },
+    },
+    yAxis: buildValueAxis(theme, { minInterval: 1, includesZero: true }),
+    series: series.map(({ counts, color, isDashed }) => ({
+      type: 'line',
+      clip: false,
+      showAllSymbol: true,
+      symbol: isDashed ? 'diamond' : 'circle',
+      itemStyle: { color },
+      lineStyle: { width: 2.5, join: 'round', type: isDashed ? [5, 4] : 'solid' },
+      data: counts.map((count, index) => ({ value: count, symbolSize: index === selectedIndex ? 13 : 7 })),
+    })),
+  };
+}

@@ -1,0 +1,85 @@
+import { getPointEpochDay, type Trend } from '@/domain/analysis/trend';
+import { fromEpochDay, type LocalDate, toEpochDay } from '@/domain/dates/local-date';
+
+import {
+  buildAxisStyle,
+  buildBaseOption,
+  buildValueAxis,
+  type ChartOption,
+  type ChartTheme,
+} from './chart-option';
+import { calculateDateAxis, type TickUnit } from './date-axis';
+
+const MAX_SYMBOL_COUNT = 31;
+const SMALLEST_VALUE_STEP = 0.001;
+
+export interface TrendChartData {
+  trend: Trend;
+  color: string;
+  today: LocalDate;
+  selectedIndex: number | null;
+  formatTick(date: LocalDate, tickUnit: TickUnit): string;
+}
+
+/** The horizontal axis counts epoch days. A time axis would shift dates with the time zone. */
+export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): ChartOption {
+  const { trend, color, today, selectedIndex, formatTick } = data;
+  const { points, entryRange } = trend;
+  const dateAxis = calculateDateAxis(entryRange, today);
+  const axisStyle = buildAxisStyle(theme);
+  const coordinates = points.map((point) => [getPointEpochDay(point), point.average]);
+  return {
+    ...buildBaseOption({ top: 10, horizontal: 8 }),
+    xAxis: {
+      ...axisStyle,
+      type: 'value',
+      inverse: theme.isRtl,
+      min: toEpochDay(dateAxis.startDate),
+      max: toEpochDay(dateAxis.endDate),
+      axisLine: { show: false, onZero: false },
+      axisLabel: {
+        ...axisStyle.axisLabel,
+        margin: 12,
+        hideOverlap: true,
+        customValues: dateAxis.tickDates.map(toEpochDay),
+        formatter: (epochDay: number) => formatTick(fromEpochDay(epochDay), dateAxis.tickUnit),
+      },
+    },
+    yAxis: buildValueAxis(theme, { minInterval: SMALLEST_VALUE_STEP, includesZero: false }),
+    series: [
+      {
+        type: 'line',
+        data: coordinates,
+        clip: false,
+        showSymbol: points.length <= MAX_SYMBOL_COUNT,
+        symbol: 'circle',
+        symbolSize: 7,
+        itemStyle: { color: theme.surfaceColor, borderColor: color, borderWidth: 2 },
+        lineStyle: { color, width: 2.5, join: 'round' },
+        areaStyle: {
+          origin: 'start',
+          opacity: 1,
+          color: {
+            type: 'linear',
+            x: 0,
+            y: 0,
+            x2: 0,
+            y2: 1,
+            colorStops: [
+              { offset: 0, color: `${color}47` },
+              { offset: 1, color: `${color}00` },
+            ],
+          },
+        },
+      },
+      {
+        type: 'line',
+        data: coordinates.filter((_, index) => index === selectedIndex),
+        clip: false,
+        symbol: 'circle',
+        symbolSize: 13,
+        itemStyle: { color, borderColor: theme.surfaceColor, borderWidth: 2 },
+      },
+    ],
+  };
+}
