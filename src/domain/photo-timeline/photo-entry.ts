@@ -1,0 +1,20 @@
+import { countDaysBetween } from '@/domain/dates/local-date';
+import { type Entry, fromThousandths, toThousandths } from '@/domain/entries/entry';
+
+export type PhotoEntry = Entry & { photoPath: string };
+
+export interface PhotoDifference {
+  dayCount: number;
+  /** Null for a count type. */
+  valueChange: number | null;
+}
+
+export function calculatePhotoDifference(earlier: Entry, later: Entry): PhotoDifference {
+  return {
+    dayCount: countDaysBetween(earlier.startDate, later.startDate),
+    valueChange:
+      earlier.value === null || later.value === null
+        ? null
+        : fromThousandths(toThousandths(later.value) - toThousandths(earlier.value)),
+  };
+}
