@@ -22,3 +22,5 @@ export function calculateIntervalSummary(
   const averageIntervalDays = countDaysBetween(firstDate, lastDate) / (pastDates.length - 1);
   return { averageIntervalDays, nextExpectedDate: addDays(lastDate, Math.round(averageIntervalDays)) };
 }
+
+export { predictNextDateRange } from './prediction-range';
