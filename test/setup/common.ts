@@ -2,6 +2,10 @@ import { format } from 'node:util';
 
 import { configureGlobal } from 'fast-check';
 
+import { deleteTestFiles } from '@test/node/node-file-system';
+
+afterAll(deleteTestFiles);
+
 configureGlobal({ seed: 20270110 });
 
 // Hermes has only Collator, DateTimeFormat and NumberFormat, and no NumberFormat.formatToParts on iOS.

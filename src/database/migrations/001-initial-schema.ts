@@ -100,6 +100,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     UNIQUE (sourceId, deviceEventId, start)
   ) STRICT`,
   'CREATE INDEX importedEventsByEnd ON importedEvents ("end", start)',
+  `CREATE INDEX longImportedEventsByEnd ON importedEvents ("end", start) WHERE julianday("end") - julianday(start) > 7`,
 
   `CREATE TABLE holidays (
     date TEXT NOT NULL ${createDateCheck('date')},

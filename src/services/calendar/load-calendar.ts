@@ -7,6 +7,7 @@ import type { DateRange, LocalDate, WeekStart } from '@/domain/dates/local-date'
 import { getMonthRange, type YearMonth } from '@/domain/dates/year-month';
 import type { Entry } from '@/domain/entries/entry';
 import type { Holiday } from '@/domain/holidays/holiday';
+import { loadLocalEvents } from '@/services/calendar-import/load-local-events';
 import type { ServiceContext } from '@/services/service-context';
 
 export interface CalendarContent {
@@ -25,7 +26,7 @@ export interface MonthQuery {
 async function loadCalendarContent(context: ServiceContext, range: DateRange): Promise<CalendarContent> {
   return {
     entries: await listEntriesInRange(context.database, range),
-    events: [],
+    events: await loadLocalEvents(context, range),
     holidays: await listHolidaysInRange(context.database, range),
   };
 }
