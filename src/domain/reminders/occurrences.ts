@@ -35,6 +35,13 @@ export function addDaysToDateTime(dateTime: LocalDateTime, dayCount: number): Lo
   return joinDateTime(addDays(date, dayCount), time);
 }
 
+export function compareOccurrences(
+  a: { occurrence: LocalDateTime },
+  b: { occurrence: LocalDateTime },
+): number {
+  return Number(a.occurrence > b.occurrence) - Number(a.occurrence < b.occurrence);
+}
+
 export function hasPassed(dateTime: LocalDateTime, now: ZonedTime): boolean {
   // Wall-clock order differs from real order only next to a DST change, and a zone conversion is slow on Hermes.
   const isSameDate = splitDateTime(dateTime).date === splitDateTime(now.localDateTime).date;

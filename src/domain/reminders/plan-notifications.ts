@@ -2,6 +2,7 @@ import type { LocalDateTime } from '@/domain/dates/local-time';
 
 import {
   addDaysToDateTime,
+  compareOccurrences,
   createZonedTime,
   findNextOccurrence,
   hasPassed,
@@ -25,9 +26,7 @@ export interface PlannedNotification {
 }
 
 function selectSoonest(notifications: PlannedNotification[], maxCount: number): PlannedNotification[] {
-  return notifications
-    .sort((a, b) => Number(a.occurrence > b.occurrence) - Number(a.occurrence < b.occurrence))
-    .slice(0, maxCount);
+  return notifications.sort(compareOccurrences).slice(0, maxCount);
 }
 
 function planNextNotification(reminder: ReminderDetails, now: ZonedTime): PlannedNotification[] {

@@ -28,3 +28,13 @@ export interface ReminderDetails extends Reminder, Marker {
   entryDate: LocalDate;
   entryUpdatedAt: Timestamp;
 }
+
+/** True when `reminder` is on and already has `schedule`. */
+export function isScheduleUnchanged(reminder: Reminder | null, schedule: ReminderSchedule): boolean {
+  return (
+    reminder !== null &&
+    reminder.state !== 'cancelled' &&
+    reminder.fireAt === schedule.fireAt &&
+    reminder.repeat === schedule.repeat
+  );
+}
