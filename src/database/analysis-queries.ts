@@ -90,14 +90,13 @@ export function countEntriesByWeekdayAndHour(
 
 /** The type's distinct start dates, ascending. */
 export async function listEntryDates(database: Database, typeId: string): Promise<LocalDate[]> {
-  const rows = await database
+  // One string crosses from SQLite to JavaScript much faster than thousands of rows.
+  const { dates } = await database
     .selectFrom('entries')
-    .select('startDate')
-    .distinct()
+    .select(sql<string | null>`group_concat(distinct startDate order by startDate)`.as('dates'))
     .where('typeId', '=', typeId)
-    .orderBy('startDate')
-    .execute();
-  return rows.map(({ startDate }) => startDate);
+    .executeTakeFirstOrThrow();
+  return dates?.split(',') ?? [];
 }
 
 export async function findFirstEntryDate(database: Database, typeId: string): Promise<LocalDate | null> {

@@ -18,7 +18,7 @@ const MAX_TICK_COUNT = 4;
 const MIN_SPAN_DAYS = 6;
 const MAX_DAY_TICK_SPAN_DAYS = 62;
 const DAY_TICK_INTERVALS = [2, 3, 5, 7, 10, 14, 21];
-const MONTH_TICK_INTERVALS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240, 600];
+const MONTH_TICK_INTERVALS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240, 360, 600];
 
 function calculateDayTicks(range: DateRange): Omit<DateAxis, keyof DateRange> {
   const dates = listDatesInRange(range);
