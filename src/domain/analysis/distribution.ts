@@ -1,5 +1,7 @@
 import { listWeekdays, type Weekday, type WeekStart } from '@/domain/dates/local-date';
 
+import { calculateSum } from './descriptive-statistics';
+
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 
@@ -31,12 +33,8 @@ export function getTimeOfDay(hour: number): TimeOfDay {
   return hour < 17 ? 'afternoon' : 'evening';
 }
 
-export function sumCounts(counts: readonly number[]): number {
-  return counts.reduce((total, count) => total + count, 0);
-}
-
 function countEntries(rows: readonly WeekdayHourCount[]): number {
-  return sumCounts(rows.map(({ entryCount }) => entryCount));
+  return calculateSum(rows.map(({ entryCount }) => entryCount));
 }
 
 export function calculateDistribution(rows: readonly WeekdayHourCount[], weekStart: WeekStart): Distribution {
@@ -49,7 +47,7 @@ export function calculateDistribution(rows: readonly WeekdayHourCount[], weekSta
   return {
     weekdays,
     weekdayCounts: countByWeekday(rows),
-    timeOfDayCounts: gridCounts.map(sumCounts),
+    timeOfDayCounts: gridCounts.map(calculateSum),
     gridCounts,
     untimedEntryCount: countEntries(rows.filter(({ hour }) => hour === null)),
   };
@@ -59,5 +57,5 @@ export function calculateDistribution(rows: readonly WeekdayHourCount[], weekSta
 export function findPeakIndex(counts: readonly number[]): number | null {
   const maxCount = Math.max(...counts);
   const isUnique = counts.indexOf(maxCount) === counts.lastIndexOf(maxCount);
-  return isUnique && sumCounts(counts) >= MIN_ENTRIES_FOR_PEAK ? counts.indexOf(maxCount) : null;
+  return isUnique && calculateSum(counts) >= MIN_ENTRIES_FOR_PEAK ? counts.indexOf(maxCount) : null;
 }

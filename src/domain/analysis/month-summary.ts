@@ -1,5 +1,7 @@
 import type { RecordType } from '@/domain/record-types/record-type';
 
+import { calculateSum } from './descriptive-statistics';
+
 export interface TypeCount {
   recordType: RecordType;
   entryCount: number;
@@ -21,7 +23,7 @@ export function calculateMonthSummary(
     .map((recordType) => ({ recordType, entryCount: entryCountsByTypeId.get(recordType.id) ?? 0 }))
     .sort((a, b) => b.entryCount - a.entryCount || a.recordType.sortOrder - b.recordType.sortOrder);
   return {
-    totalEntryCount: typeCounts.reduce((total, { entryCount }) => total + entryCount, 0),
+    totalEntryCount: calculateSum(typeCounts.map(({ entryCount }) => entryCount)),
     typeCounts,
     mostLoggedType: typeCounts.find(({ entryCount }) => entryCount > 0)?.recordType ?? null,
   };

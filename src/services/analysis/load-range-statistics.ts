@@ -6,7 +6,8 @@ import {
 } from '@/database/analysis-queries';
 import { findLatestEntry } from '@/database/entry-repository';
 import type { Database } from '@/database/schema';
-import { calculateDistribution, type Distribution, sumCounts } from '@/domain/analysis/distribution';
+import { calculateSum } from '@/domain/analysis/descriptive-statistics';
+import { calculateDistribution, type Distribution } from '@/domain/analysis/distribution';
 import { selectTrendResolution, type Trend } from '@/domain/analysis/trend';
 import type { LocalDate, WeekStart } from '@/domain/dates/local-date';
 import type { ServiceContext } from '@/services/service-context';
@@ -67,7 +68,7 @@ export async function loadRangeStatistics(
   const rows = await countEntriesByWeekdayAndHour(database, request);
   const distribution = calculateDistribution(rows, request.weekStart);
   return {
-    entryCount: sumCounts(distribution.weekdayCounts),
+    entryCount: calculateSum(distribution.weekdayCounts),
     distribution,
     values: await loadValueStatistics(database, request),
   };

@@ -1,7 +1,8 @@
 import { hasPhotos, listEntryDates } from '@/database/analysis-queries';
-import { calculateIntervalSummary, type IntervalSummary } from '@/domain/analysis/intervals';
+import type { IntervalSummary } from '@/domain/analysis/expected-date';
+import { calculateIntervalSummary, predictNextDateRange } from '@/domain/analysis/intervals';
 import { calculateStreaks, type Streaks } from '@/domain/analysis/streaks';
-import type { LocalDate } from '@/domain/dates/local-date';
+import type { DateRange, LocalDate } from '@/domain/dates/local-date';
 import type { ServiceContext } from '@/services/service-context';
 
 /** The figures that depend on no selected month. */
@@ -9,6 +10,7 @@ export interface TypeHistory {
   firstEntryDate: LocalDate;
   streaks: Streaks;
   intervals: IntervalSummary | null;
+  predictionRange: DateRange | null;
   hasPhotos: boolean;
 }
 
@@ -24,6 +26,7 @@ export async function loadTypeHistory(
     firstEntryDate,
     streaks: calculateStreaks(dates, today),
     intervals: calculateIntervalSummary(dates, today),
+    predictionRange: predictNextDateRange(dates, today),
     hasPhotos: await hasPhotos(database, typeId),
   };
 }
