@@ -9,6 +9,9 @@ import { normalizeDigits } from '@/domain/text/digits';
 import type { CalendarReader } from '@/platform/calendar-reader';
 import type { Clock } from '@/platform/clock';
 
+// iOS returns the second spelling, which the library's EventStatus lacks.
+const CANCELLED_STATUSES: readonly string[] = [Calendar.EventStatus.CANCELED, 'cancelled'];
+
 // Android formats these timestamps with the digits of the default locale.
 function parseTimestamp(timestamp: string | Date): number {
   const milliseconds = new Date(
@@ -77,7 +80,7 @@ export function createExpoCalendarReader(clock: Clock): CalendarReader {
       const timeZone = clock.getTimeZone();
       // iOS searches every calendar when none has `calendarId`.
       return events
-        .filter((event) => event.calendarId === calendarId && event.status !== Calendar.EventStatus.CANCELED)
+        .filter((event) => event.calendarId === calendarId && !CANCELLED_STATUSES.includes(event.status))
         .map((event) => toDeviceEvent(event, timeZone));
     },
   };
