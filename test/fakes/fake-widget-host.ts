@@ -1,5 +1,6 @@
-import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
-import type { CommonInternalProps } from 'react-native-android-widget/src/widgets/utils/common-internal.props';
+/// <reference path="./build-widget-tree.d.ts" />
+import { buildWidgetTree } from 'react-native-android-widget/lib/commonjs/api/build-widget-tree.js';
+import type { CommonInternalProps } from 'react-native-android-widget/lib/typescript/widgets/utils/common-internal.props';
 
 import type {
   WidgetHost,

@@ -7,6 +7,8 @@ import {
 
 import { WIDGET_NAMES, type WidgetHost, type WidgetInstance, type WidgetName } from '@/platform/widget-host';
 
+import { MidnightAlarm } from '../../../modules/midnight-alarm';
+
 function toWidgetInstance({ widgetName, widgetId, width, height }: WidgetInfo): WidgetInstance {
   return { name: widgetName as WidgetName, id: widgetId, width, height };
 }
@@ -18,9 +20,13 @@ export const expoWidgetHost: WidgetHost = {
     return widgetInfoLists.flat().map(toWidgetInstance);
   },
 
-  // Unlike requestWidgetUpdate, this function awaits the rendering and rejects when it fails.
-  drawWidget: (widget, views) =>
-    requestWidgetUpdateById({ widgetName: widget.name, widgetId: widget.id, renderWidget: () => views }),
+  async drawWidget(widget, views) {
+    await Promise.all([
+      // Unlike requestWidgetUpdate, this function awaits the rendering and rejects when it fails.
+      requestWidgetUpdateById({ widgetName: widget.name, widgetId: widget.id, renderWidget: () => views }),
+      MidnightAlarm?.schedule(),
+    ]);
+  },
 
   registerTaskHandler(handler) {
     registerWidgetTaskHandler(async ({ widgetInfo, widgetAction, clickAction, clickActionData = {} }) => {
