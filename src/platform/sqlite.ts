@@ -11,7 +11,7 @@ export interface SqliteStorage {
   openConnection(): Promise<SqliteConnection>;
   /**
    * Moves the closed database file and its journal, in one step, to the new directory `destinationDirectory`.
-   * The next `openConnection` creates an empty database.
+   * The next `openConnection` creates an empty database. It does nothing when there is no database.
    */
   moveDatabaseFiles(destinationDirectory: string): Promise<void>;
 }

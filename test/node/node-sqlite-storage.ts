@@ -1,4 +1,4 @@
-import { mkdirSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { fileURLToPath } from 'node:url';
@@ -29,7 +29,7 @@ export class NodeSqliteStorage implements SqliteStorage {
 
   async moveDatabaseFiles(destinationDirectory: string): Promise<void> {
     if (this.filePath === ':memory:') throw new Error('An in-memory database has no files to move');
-    renameSync(dirname(this.filePath), fileURLToPath(destinationDirectory));
+    if (existsSync(this.filePath)) renameSync(dirname(this.filePath), fileURLToPath(destinationDirectory));
   }
 
   /** Makes every INSERT, UPDATE and DELETE fail as on a full disk. */

@@ -6,8 +6,10 @@ function removeTrailingSlash(uri: string): string {
   return uri.replace(/\/$/, '');
 }
 
-function isDirectory(uri: string): boolean {
-  return Paths.info(uri).isDirectory === true;
+// Paths.info would tell the two apart, but on Android it rejects a URI that contains a space.
+function getFileOrDirectory(uri: string): File | Directory {
+  const directory = new Directory(uri);
+  return directory.exists ? directory : new File(uri);
 }
 
 export const expoFileSystem: FileSystem = {
@@ -15,7 +17,7 @@ export const expoFileSystem: FileSystem = {
   cacheDirectory: removeTrailingSlash(Paths.cache.uri),
 
   getAvailableBytes: async () => Paths.availableDiskSpace,
-  exists: async (uri) => Paths.info(uri).exists,
+  exists: async (uri) => getFileOrDirectory(uri).exists,
   createDirectory: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
   calculateSha256: async (uri) => new File(uri).digest('SHA-256'),
   readBytes: async (uri) => new File(uri).bytes(),
@@ -38,15 +40,16 @@ export const expoFileSystem: FileSystem = {
   },
 
   async move(sourceUri, destinationUri) {
-    if (!isDirectory(sourceUri)) return new File(sourceUri).move(new File(destinationUri));
+    const source = getFileOrDirectory(sourceUri);
+    if (source instanceof File) return source.move(new File(destinationUri));
     const destination = new Directory(destinationUri);
     // The library would move the source into an existing directory.
     if (destination.exists) throw new Error(`destinationUri ${destinationUri} already exists`);
-    return new Directory(sourceUri).move(destination);
+    return source.move(destination);
   },
 
   async delete(uri) {
-    const target = isDirectory(uri) ? new Directory(uri) : new File(uri);
+    const target = getFileOrDirectory(uri);
     if (target.exists) target.delete();
   },
 };

@@ -8,7 +8,10 @@ const DATABASE_NAME = 'pattern-calendar.db';
 
 export const expoSqliteStorage: SqliteStorage = {
   openConnection: () => openDatabaseAsync(DATABASE_NAME),
-  // The directory holds only this database. Moving it keeps the file and its write-ahead log together.
-  moveDatabaseFiles: (destinationDirectory) =>
-    expoFileSystem.move(`file://${encodeURI(defaultDatabaseDirectory)}`, destinationDirectory),
+
+  async moveDatabaseFiles(destinationDirectory) {
+    // The directory holds only this database. Moving it keeps the file and its write-ahead log together.
+    const directory = `file://${encodeURI(defaultDatabaseDirectory)}`;
+    if (await expoFileSystem.exists(directory)) await expoFileSystem.move(directory, destinationDirectory);
+  },
 };
