@@ -21,7 +21,8 @@ export const MAX_VISIBLE_MARKS = 4;
 export const MAX_VISIBLE_LANES = 3;
 
 export interface Mark {
-  source: 'entry' | 'event';
+  /** `expected` marks the date on which a type's next entry is due. */
+  source: 'entry' | 'event' | 'expected';
   /** The type's name or the event's title. */
   label: string;
   color: string;
@@ -62,6 +63,7 @@ export interface MonthContent {
   entries: readonly Pick<Entry, 'id' | 'typeId' | 'startDate' | 'endDate'>[];
   events: readonly LocalEvent[];
   holidays: readonly Holiday[];
+  expectedDates?: readonly { typeId: string; date: LocalDate }[];
 }
 
 interface CalendarItem extends DateRange {
@@ -69,7 +71,12 @@ interface CalendarItem extends DateRange {
   mark: Mark;
 }
 
-function listCalendarItems({ recordTypes, entries, events }: MonthContent): CalendarItem[] {
+function listCalendarItems({
+  recordTypes,
+  entries,
+  events,
+  expectedDates = [],
+}: MonthContent): CalendarItem[] {
   const entriesByTypeId = groupBy(entries, (entry) => entry.typeId);
   const entryItems = recordTypes.flatMap(({ id: typeId, name, color, markerKind, emoji }) => {
     const mark: Mark = { source: 'entry', label: name, color, emoji: markerKind === 'emoji' ? emoji : null };
@@ -86,19 +93,29 @@ function listCalendarItems({ recordTypes, entries, events }: MonthContent): Cale
     endDate,
     mark: { source: 'event', label: title, color, emoji: null },
   }));
-  return [...entryItems, ...eventItems];
+  const expectedItems = recordTypes.flatMap(({ id, name, color }) =>
+    expectedDates
+      .filter(({ typeId }) => typeId === id)
+      .map(({ date }): CalendarItem => ({
+        id,
+        startDate: date,
+        endDate: date,
+        mark: { source: 'expected', label: name, color, emoji: null },
+      })),
+  );
+  return [...entryItems, ...eventItems, ...expectedItems];
 }
 
-/** Puts each type's first entry before any type's second, and events last. */
+/** Puts each type's first entry before any type's second, then events, then expected dates. */
 function orderMarks(items: readonly CalendarItem[]): Mark[] {
   const rounds: Mark[][] = [];
-  const eventMarks: Mark[] = [];
+  const otherMarks: Mark[] = [];
   // Entries of one type share one Mark object.
   for (const [mark, group] of groupBy(items, (item) => item.mark)) {
-    if (mark.source === 'event') eventMarks.push(mark);
+    if (mark.source !== 'entry') otherMarks.push(mark);
     else group.forEach((_, roundIndex) => (rounds[roundIndex] ??= []).push(mark));
   }
-  return [...rounds.flat(), ...eventMarks];
+  return [...rounds.flat(), ...otherMarks];
 }
 
 /** Entries before events, then the earliest, then the longest. */

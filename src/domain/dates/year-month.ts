@@ -5,6 +5,8 @@ import {
   getDateParts,
   getDaysInMonth,
   type LocalDate,
+  MAX_DATE,
+  MIN_DATE,
 } from './local-date';
 
 /** A Gregorian month as ASCII `YYYY-MM`. */
@@ -33,3 +35,6 @@ export function getMonthRange(yearMonth: YearMonth): DateRange {
   const { year, month } = getDateParts(startDate);
   return { startDate, endDate: createLocalDate(year, month, getDaysInMonth(year, month)) };
 }
+
+export const MIN_MONTH_INDEX = toMonthIndex(getYearMonth(MIN_DATE));
+export const MAX_MONTH_INDEX = toMonthIndex(getYearMonth(MAX_DATE));
