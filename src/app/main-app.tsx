@@ -1,0 +1,54 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useMemo } from 'react';
+
+import { AppStateContext } from '@/features/shared/app-state';
+import { loadRecordTypes } from '@/services/record-types/load-record-types';
+import { loadSettings } from '@/services/settings/settings';
+
+import { AppFrame } from './app-frame';
+import { invalidateAllQueries } from './query-client';
+import { RootNavigator } from './root-navigator';
+import type { Runtime } from './runtime';
+import { useDeviceDay } from './use-device-day';
+
+/** The app once its database is open. */
+export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null {
+  const { context, syncDevice } = runtime;
+  const { platform } = context;
+  const queryClient = useQueryClient();
+  const { today, timeZone } = useDeviceDay(platform);
+  const { data } = useQuery({
+    queryKey: ['appState'],
+    queryFn: async () => ({
+      settings: await loadSettings(context),
+      recordTypes: await loadRecordTypes(context),
+    }),
+    throwOnError: (_, query) => query.state.data === undefined,
+  });
+
+  useEffect(() => {
+    const invalidateQueries = (): void => void invalidateAllQueries(queryClient);
+    context.writeListeners.add(invalidateQueries);
+    return () => void context.writeListeners.delete(invalidateQueries);
+  }, [context, queryClient]);
+
+  useEffect(() => {
+    void invalidateAllQueries(queryClient);
+    void syncDevice();
+  }, [queryClient, syncDevice, today, timeZone]);
+
+  useEffect(
+    () => platform.lifecycle.subscribe((state) => state === 'active' && void syncDevice()),
+    [platform, syncDevice],
+  );
+
+  const appState = useMemo(() => data && { ...data, context, today }, [data, context, today]);
+  if (!appState) return null;
+  return (
+    <AppStateContext value={appState}>
+      <AppFrame platform={platform} theme={appState.settings.theme}>
+        <RootNavigator />
+      </AppFrame>
+    </AppStateContext>
+  );
+}

@@ -1,0 +1,3 @@
+import { RootStack } from '@/app/root-stack';
+
+export const widgetsRoutes = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactElement } from 'react';
+
+import { groupBy } from '@/domain/collections/group-by';
+import type { LocalDate } from '@/domain/dates/local-date';
+import type { RecordType } from '@/domain/record-types/record-type';
+import { useDayQuery } from '@/features/day-sheet/use-day-query';
+import { useRecordTypes } from '@/features/shared/app-state';
+import { useFormat } from '@/i18n/localization-context';
+import { TypeChip } from '@/ui/type-chip';
+
+interface QuickEntryChipProps {
+  recordType: RecordType;
+  isLogged: boolean;
+  detail: string;
+  onPress: (recordType: RecordType) => void;
+}
+
+const QuickEntryChip = memo(function QuickEntryChip({
+  recordType,
+  isLogged,
+  detail,
+  onPress,
+}: QuickEntryChipProps): ReactElement {
+  const { t } = useLingui();
+  const typeName = recordType.name;
+  const label = [t`Log ${typeName}`, detail].filter(Boolean).join(', ');
+  return (
+    <TypeChip
+      recordType={recordType}
+      isFilled={isLogged}
+      detail={detail}
+      accessibilityLabel={label}
+      onPress={() => onPress(recordType)}
+    />
+  );
+});
+
+/** One chip per active type, showing what is logged on `date`. The parent lays them out. */
+export function QuickEntryChips({
+  date,
+  onPress,
+}: {
+  date: LocalDate;
+  onPress: (recordType: RecordType) => void;
+}): ReactElement[] {
+  const format = useFormat();
+  const dayEntries = useDayQuery(date).data?.entries ?? [];
+  const entriesByTypeId = groupBy(
+    dayEntries.filter((entry) => entry.startDate === date),
+    (entry) => entry.typeId,
+  );
+
+  return useRecordTypes()
+    .filter(({ archivedAt }) => archivedAt === null)
+    .map((recordType) => {
+      const entries = entriesByTypeId.get(recordType.id) ?? [];
+      const latestValue = entries.at(-1)?.value ?? null;
+      const countLabel = entries.length > 0 ? `×${entries.length}` : '';
+      const detail = latestValue === null ? countLabel : format.quantity(latestValue, recordType.unit);
+      return (
+        <QuickEntryChip
+          key={recordType.id}
+          recordType={recordType}
+          isLogged={entries.length > 0}
+          detail={detail}
+          onPress={onPress}
+        />
+      );
+    });
+}

@@ -1,0 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { isStorageFullError } from '@/services/storage-full-error';
+import { Notice } from '@/ui/notice';
+
+export function WriteErrorNotice({ error }: { error: Error | null }): ReactElement | null {
+  const { t } = useLingui();
+  if (!error) return null;
+  return (
+    <Notice
+      tone="error"
+      title={t`Couldn't save`}
+      description={
+        isStorageFullError(error)
+          ? t`Your phone's storage is full. Free some space and try again.`
+          : t`Nothing was changed. Please try again.`
+      }
+    />
+  );
+}
