@@ -63,7 +63,7 @@ export class AppLock {
       }
     };
 
-    if (lifecycle.getState() === 'active') handleLifecycleState('active');
+    handleLifecycleState(lifecycle.getState());
     return lifecycle.subscribe(handleLifecycleState);
   }
 
