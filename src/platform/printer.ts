@@ -7,6 +7,8 @@ export interface PageLayout {
 }
 
 export interface Printer {
+  /** Resolves to the URI of a JPEG copy in the cache directory, which the caller deletes. `maxSide` is in pixels. */
+  downscalePhoto(uri: string, maxSide: number): Promise<string>;
   /** Resolves to the URI of a new PDF file in the cache directory, which the caller moves or deletes. */
   printToFile(html: string, pageLayout: PageLayout): Promise<string>;
 }

@@ -3,6 +3,10 @@ import { type Entry, fromThousandths, toThousandths } from '@/domain/entries/ent
 
 export type PhotoEntry = Entry & { photoPath: string };
 
+export function hasPhoto(entry: Entry): entry is PhotoEntry {
+  return entry.photoPath !== null;
+}
+
 export interface PhotoDifference {
   dayCount: number;
   /** Null for a count type. */
