@@ -11,6 +11,8 @@ export interface WidgetInstance {
   id: number;
   width: number;
   height: number;
+  /** The system's text size setting, where 1 is the default. */
+  fontScale: number;
 }
 
 /** The launcher shows the element that matches the system theme. */

@@ -16,6 +16,7 @@ export interface WidgetNode {
   props: CommonInternalProps & {
     orientation?: 'VERTICAL' | 'HORIZONTAL';
     gravity?: number;
+    separator?: { size: number };
     text?: string;
     color?: string;
     fontSize?: number;
@@ -25,6 +26,12 @@ export interface WidgetNode {
     truncate?: string;
   };
   children: WidgetNode[];
+}
+
+export interface WidgetSize {
+  width: number;
+  height: number;
+  fontScale?: number;
 }
 
 export interface WidgetTrees {
@@ -42,14 +49,14 @@ export class FakeWidgetHost implements WidgetHost {
   private readonly widgets: WidgetInstance[] = [];
   private taskHandler: WidgetTaskHandler | null = null;
 
-  async addWidget(name: WidgetName, size: { width: number; height: number }): Promise<WidgetInstance> {
-    const widget = { name, id: this.widgets.length + 1, ...size };
+  async addWidget(name: WidgetName, size: WidgetSize): Promise<WidgetInstance> {
+    const widget = { name, id: this.widgets.length + 1, fontScale: 1, ...size };
     this.widgets.push(widget);
     await this.taskHandler?.({ widget, click: null });
     return widget;
   }
 
-  async resizeWidget(widget: WidgetInstance, size: { width: number; height: number }): Promise<void> {
+  async resizeWidget(widget: WidgetInstance, size: WidgetSize): Promise<void> {
     await this.taskHandler?.({ widget: Object.assign(widget, size), click: null });
   }
 

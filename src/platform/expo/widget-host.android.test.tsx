@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, PixelRatio } from 'react-native';
 import { TextWidget } from 'react-native-android-widget';
 import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 
@@ -13,7 +13,7 @@ jest.mock('../../../modules/midnight-alarm', () => ({ MidnightAlarm: { schedule:
 
 const MONTH_INFO = { widgetName: 'MonthWidget', widgetId: 4, width: 320, height: 360 };
 const TODAY_INFO = { widgetName: 'TodayWidget', widgetId: 5, width: 320, height: 160 };
-const TODAY_WIDGET = { name: 'TodayWidget', id: 5, width: 320, height: 160 };
+const TODAY_WIDGET = { name: 'TodayWidget', id: 5, width: 320, height: 160, fontScale: 1.3 };
 const VIEWS = { light: <TextWidget text="light" />, dark: <TextWidget text="dark" /> };
 
 async function runHeadlessTask(taskData) {
@@ -27,6 +27,7 @@ async function runHeadlessTask(taskData) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1.3);
   AndroidWidget.getWidgetInfo.mockImplementation(async (name) =>
     [MONTH_INFO, TODAY_INFO].filter(({ widgetName }) => widgetName === name),
   );
@@ -34,7 +35,7 @@ beforeEach(() => {
 
 it('lists the widgets of both kinds', async () => {
   expect(await expoWidgetHost.listWidgets()).toEqual([
-    { name: 'MonthWidget', id: 4, width: 320, height: 360 },
+    { name: 'MonthWidget', id: 4, width: 320, height: 360, fontScale: 1.3 },
     TODAY_WIDGET,
   ]);
 });
