@@ -45,7 +45,7 @@ export class FakeWidgetHost implements WidgetHost {
   /** The links that clicks have opened. */
   readonly openedUris: string[] = [];
   isDrawFailing = false;
-  onDraw: (() => void) | null = null;
+  private readonly drawListeners = new Set<() => void>();
   private readonly widgets: WidgetInstance[] = [];
   private taskHandler: WidgetTaskHandler | null = null;
 
@@ -54,6 +54,17 @@ export class FakeWidgetHost implements WidgetHost {
     this.widgets.push(widget);
     await this.taskHandler?.({ widget, click: null });
     return widget;
+  }
+
+  removeWidgets(): void {
+    this.widgets.length = 0;
+    this.treesByWidgetId.clear();
+  }
+
+  /** Returns a function that removes `listener`. */
+  subscribeToDraws(listener: () => void): () => void {
+    this.drawListeners.add(listener);
+    return () => this.drawListeners.delete(listener);
   }
 
   async resizeWidget(widget: WidgetInstance, size: WidgetSize): Promise<void> {
@@ -85,7 +96,7 @@ export class FakeWidgetHost implements WidgetHost {
       light: buildWidgetTree(light) as WidgetNode,
       dark: buildWidgetTree(dark) as WidgetNode,
     });
-    this.onDraw?.();
+    for (const listener of this.drawListeners) listener();
   }
 
   registerTaskHandler(handler: WidgetTaskHandler): void {

@@ -10,7 +10,10 @@ export interface DaySummaryItem {
 }
 
 /** One item for each count type and one for each number entry, in the order of `entries`. */
-export function summarizeDay(entries: readonly Entry[], recordTypes: readonly RecordType[]): DaySummaryItem[] {
+export function summarizeDay(
+  entries: readonly Entry[],
+  recordTypes: readonly RecordType[],
+): DaySummaryItem[] {
   const recordTypesById = new Map(recordTypes.map((recordType) => [recordType.id, recordType]));
   const groups = groupBy(entries, (entry) => (entry.value === null ? entry.typeId : entry.id));
   return [...groups.values()].flatMap((group) => {

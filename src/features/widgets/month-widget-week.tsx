@@ -6,7 +6,14 @@ import type { Bar, WeekLayout } from '@/domain/calendar/month-layout';
 import { coversColumn } from '@/domain/calendar/period-lanes';
 import { DAYS_PER_WEEK, getDateParts, type LocalDate } from '@/domain/dates/local-date';
 
-import { createOpenDayAction, splitIntoRows, type WidgetEnvironment, WidgetMark, WidgetRow, WidgetText } from './widget-parts';
+import {
+  createOpenDayAction,
+  splitIntoRows,
+  type WidgetEnvironment,
+  WidgetMark,
+  WidgetRow,
+  WidgetText,
+} from './widget-parts';
 
 const REGULAR_SIZES = { numberHeight: 21, numberFontSize: 13, markRowHeight: 14, markSize: 10 };
 const COMPACT_SIZES = { numberHeight: 16, numberFontSize: 11, markRowHeight: 12, markSize: 9 };
@@ -45,7 +52,10 @@ function listMarkElements(day: FittedDay, metrics: WidgetCellMetrics, labelColor
   const hiddenCount = day.marks.length - marks.length + day.hiddenBarCount;
   const elements = marks.map((mark, index) => <WidgetMark key={index} mark={mark} size={metrics.markSize} />);
   if (hiddenCount === 0) return elements;
-  return [...elements, <WidgetText key="hidden" text={`+${hiddenCount}`} color={labelColor} fontSize={LABEL_FONT_SIZE} />];
+  return [
+    ...elements,
+    <WidgetText key="hidden" text={`+${hiddenCount}`} color={labelColor} fontSize={LABEL_FONT_SIZE} />,
+  ];
 }
 
 interface DayCellProps {
@@ -66,7 +76,10 @@ function DayCell({ environment, day, bars, isToday, metrics }: DayCellProps): JS
   return (
     <FlexWidget
       style={{ flex: 1, width: 0, height: 'match_parent', alignItems: 'center' }}
-      {...createOpenDayAction(day.date, [format.date(day.date, 'full'), ...day.holidayNames, ...itemLabels].join(', '))}
+      {...createOpenDayAction(
+        day.date,
+        [format.date(day.date, 'full'), ...day.holidayNames, ...itemLabels].join(', '),
+      )}
     >
       <FlexWidget
         style={{
@@ -85,10 +98,19 @@ function DayCell({ environment, day, bars, isToday, metrics }: DayCellProps): JS
         />
       </FlexWidget>
       {holidayName && metrics.holidayHeight > 0 && (
-        <WidgetText text={holidayName} color={colors.danger} fontSize={LABEL_FONT_SIZE} height={metrics.holidayHeight} />
+        <WidgetText
+          text={holidayName}
+          color={colors.danger}
+          fontSize={LABEL_FONT_SIZE}
+          height={metrics.holidayHeight}
+        />
       )}
       {markRows.map((elements, rowIndex) => (
-        <WidgetRow key={rowIndex} environment={environment} style={{ height: metrics.markRowHeight, flexGap: 2 }}>
+        <WidgetRow
+          key={rowIndex}
+          environment={environment}
+          style={{ height: metrics.markRowHeight, flexGap: 2 }}
+        >
           {elements}
         </WidgetRow>
       ))}

@@ -27,7 +27,9 @@ async function drawWidgets(
     return null;
   });
   await Promise.all(
-    widgets.map((widget) => host.drawWidget(widget, createWidgetViews(widget, localization, { content, hasLogFailed }))),
+    widgets.map((widget) =>
+      host.drawWidget(widget, createWidgetViews(widget, localization, { content, hasLogFailed })),
+    ),
   );
 }
 

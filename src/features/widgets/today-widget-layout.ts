@@ -40,9 +40,13 @@ export function layoutTodayWidget(
   const contentHeight = height - 2 * padding - titleHeight;
 
   const chipRowHeight = MIN_TARGET_SIZE + CHIP_GAP;
-  const chipsPerRow = Math.max(1, Math.min(chipCount, Math.floor((contentWidth + CHIP_GAP) / (MIN_CHIP_WIDTH * scale + CHIP_GAP))));
+  const chipsPerRow = Math.max(
+    1,
+    Math.min(chipCount, Math.floor((contentWidth + CHIP_GAP) / (MIN_CHIP_WIDTH * scale + CHIP_GAP))),
+  );
   // At least one row of entries remains.
-  const maxChipRowCount = contentHeight < rowHeight + chipRowHeight ? 0 : height < MIN_HEIGHT_FOR_TWO_CHIP_ROWS * scale ? 1 : 2;
+  const maxChipRowCount =
+    contentHeight < rowHeight + chipRowHeight ? 0 : height < MIN_HEIGHT_FOR_TWO_CHIP_ROWS * scale ? 1 : 2;
   const chipRowCount = Math.min(maxChipRowCount, Math.ceil(chipCount / chipsPerRow));
 
   const rowCount = Math.max(1, Math.floor((contentHeight - chipRowCount * chipRowHeight) / rowHeight));

@@ -52,11 +52,18 @@ function ItemRow({ environment, layout, item, today, hiddenCount }: ItemRowProps
       {...createOpenDayAction(today, amountText ? `${name} ${amountText}` : name)}
     >
       <FlexWidget style={{ width: fontSize * 1.3, alignItems: 'center' }}>
-        <WidgetMark mark={{ source: 'entry', color, emoji: markerKind === 'emoji' ? emoji : null }} size={fontSize} />
+        <WidgetMark
+          mark={{ source: 'entry', color, emoji: markerKind === 'emoji' ? emoji : null }}
+          size={fontSize}
+        />
       </FlexWidget>
       <ShrinkingText text={name} color={colors.text} fontSize={fontSize} />
-      {amountText && <WidgetText text={amountText} color={colors.text} fontSize={fontSize} fontWeight="700" />}
-      {hiddenCount > 0 && <WidgetText text={`+${hiddenCount}`} color={colors.secondaryText} fontSize={fontSize} />}
+      {amountText && (
+        <WidgetText text={amountText} color={colors.text} fontSize={fontSize} fontWeight="700" />
+      )}
+      {hiddenCount > 0 && (
+        <WidgetText text={`+${hiddenCount}`} color={colors.secondaryText} fontSize={fontSize} />
+      )}
     </WidgetRow>
   );
 }
@@ -75,7 +82,10 @@ function ItemList({ environment, layout, content }: PartProps & { content: Widge
     />
   ));
   return (
-    <WidgetRow environment={environment} style={{ width: 'match_parent', alignItems: 'flex-start', flexGap: COLUMN_GAP }}>
+    <WidgetRow
+      environment={environment}
+      style={{ width: 'match_parent', alignItems: 'flex-start', flexGap: COLUMN_GAP }}
+    >
       {splitIntoRows(rows, Math.ceil(rows.length / layout.columnCount)).map((columnRows, columnIndex) => (
         <WidgetColumn key={columnIndex} environment={environment} style={{ flex: 1, width: 0 }}>
           {columnRows}
@@ -128,7 +138,10 @@ export function TodayWidget(props: TodayWidgetProps): JSX.Element {
   const { environment, content, hasLogFailed } = props;
   const { colors, format, isRightToLeft } = environment;
   const { today, todayItems, chipTypes } = content;
-  const layout = layoutTodayWidget(environment, { itemCount: todayItems.length, chipCount: chipTypes.length });
+  const layout = layoutTodayWidget(environment, {
+    itemCount: todayItems.length,
+    chipCount: chipTypes.length,
+  });
   const message = getMessage(props);
   const chipRows = splitIntoRows(chipTypes, layout.chipsPerRow).slice(0, layout.chipRowCount);
 
@@ -160,7 +173,11 @@ export function TodayWidget(props: TodayWidgetProps): JSX.Element {
         )}
       </WidgetColumn>
       {chipRows.map((recordTypes, rowIndex) => (
-        <WidgetRow key={rowIndex} environment={environment} style={{ marginTop: CHIP_GAP, flexGap: CHIP_GAP }}>
+        <WidgetRow
+          key={rowIndex}
+          environment={environment}
+          style={{ marginTop: CHIP_GAP, flexGap: CHIP_GAP }}
+        >
           {recordTypes.map((recordType) => (
             <LogChip key={recordType.id} environment={environment} layout={layout} recordType={recordType} />
           ))}

@@ -14,7 +14,13 @@ export function UnavailableWidget({ environment }: { environment: WidgetEnvironm
       clickAction="OPEN_APP"
       accessibilityLabel={message}
     >
-      <WidgetText text={message} color={environment.colors.secondaryText} fontSize={FONT_SIZE.label} textAlign="center" maxLines={3} />
+      <WidgetText
+        text={message}
+        color={environment.colors.secondaryText}
+        fontSize={FONT_SIZE.label}
+        textAlign="center"
+        maxLines={3}
+      />
     </WidgetCard>
   );
 }

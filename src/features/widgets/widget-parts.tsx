@@ -52,7 +52,10 @@ export function WidgetRow({ environment, style, children, ...clickProps }: Conta
   const items = Children.toArray(children);
   const justifyContent = isRightToLeft ? 'flex-end' : 'flex-start';
   return (
-    <FlexWidget {...clickProps} style={{ flexDirection: 'row', alignItems: 'center', justifyContent, ...style }}>
+    <FlexWidget
+      {...clickProps}
+      style={{ flexDirection: 'row', alignItems: 'center', justifyContent, ...style }}
+    >
       {isRightToLeft ? items.reverse() : items}
     </FlexWidget>
   );

@@ -14,7 +14,10 @@ interface WidgetRuntime {
   getLocalization(): Promise<Localization>;
 }
 
-async function handleTask({ context, getLocalization }: WidgetRuntime, { widget, click }: WidgetTask): Promise<void> {
+async function handleTask(
+  { context, getLocalization }: WidgetRuntime,
+  { widget, click }: WidgetTask,
+): Promise<void> {
   const localization = await getLocalization();
   if (click?.action !== LOG_ENTRY_ACTION) return refreshWidgets(context, localization, { widget });
 
@@ -29,7 +32,10 @@ async function handleTask({ context, getLocalization }: WidgetRuntime, { widget,
 }
 
 /** The handler needs no React tree, and never rejects. */
-export function createWidgetTaskHandler(platform: Platform, openRuntime: () => Promise<WidgetRuntime>): WidgetTaskHandler {
+export function createWidgetTaskHandler(
+  platform: Platform,
+  openRuntime: () => Promise<WidgetRuntime>,
+): WidgetTaskHandler {
   return (task) =>
     runInBackground('widget task', async () => {
       const runtime = await openRuntime().catch((error) => {
@@ -39,6 +45,9 @@ export function createWidgetTaskHandler(platform: Platform, openRuntime: () => P
       if (runtime) return handleTask(runtime, task);
 
       const localization = await loadLocalization(platform.locale.getPreferences());
-      await platform.widgets.drawWidget(task.widget, createWidgetViews(task.widget, localization, { content: null }));
+      await platform.widgets.drawWidget(
+        task.widget,
+        createWidgetViews(task.widget, localization, { content: null }),
+      );
     });
 }

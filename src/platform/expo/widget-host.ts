@@ -11,7 +11,13 @@ import { WIDGET_NAMES, type WidgetHost, type WidgetInstance, type WidgetName } f
 import { MidnightAlarm } from '../../../modules/midnight-alarm';
 
 function toWidgetInstance({ widgetName, widgetId, width, height }: WidgetInfo): WidgetInstance {
-  return { name: widgetName as WidgetName, id: widgetId, width, height, fontScale: PixelRatio.getFontScale() };
+  return {
+    name: widgetName as WidgetName,
+    id: widgetId,
+    width,
+    height,
+    fontScale: PixelRatio.getFontScale(),
+  };
 }
 
 /** On iOS the library substitutes a native module that reports no widgets. */

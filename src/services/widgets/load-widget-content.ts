@@ -24,7 +24,10 @@ export interface WidgetContent {
 }
 
 /** While app lock is on, the result holds dates and holidays only, so no view can show more. */
-export async function loadWidgetContent(context: ServiceContext, deviceWeekStart: WeekStart): Promise<WidgetContent> {
+export async function loadWidgetContent(
+  context: ServiceContext,
+  deviceWeekStart: WeekStart,
+): Promise<WidgetContent> {
   const { database, platform } = context;
   const settings = await getSettings(database);
   const today = getToday(platform.clock);
