@@ -1,3 +1,4 @@
 import { RootStack } from '@/app/root-stack';
+import { ImportCalendarScreen } from '@/features/calendar-import/import-calendar-screen';
 
-export const widgetsRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const widgetsRoutes = <RootStack.Screen name="ImportCalendar" component={ImportCalendarScreen} />;

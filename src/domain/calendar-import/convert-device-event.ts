@@ -2,16 +2,13 @@ import { MAX_DATE, MIN_DATE } from '@/domain/dates/local-date';
 import { joinDateTime, toUtcMilliseconds } from '@/domain/dates/local-time';
 import { truncateGraphemes } from '@/domain/text/graphemes';
 
+import { clamp } from './clamp';
 import type { DeviceEvent } from './device-calendar';
 import type { ImportedEvent } from './imported-event';
 
 const MAX_TITLE_LENGTH = 500;
 const MIN_MILLISECONDS = toUtcMilliseconds(joinDateTime(MIN_DATE, '00:00'));
 const MAX_MILLISECONDS = toUtcMilliseconds(joinDateTime(MAX_DATE, '00:00'));
-
-function clamp<Value extends number | string>(value: Value, min: Value, max: Value): Value {
-  return value < min ? min : value > max ? max : value;
-}
 
 /** One line of bounded length. */
 export function normalizeTitle(title: string): string {

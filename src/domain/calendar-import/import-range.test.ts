@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 
 import { fromEpochDay, listDatesInRange } from '@/domain/dates/local-date';
 
-import { getPresetRange, RANGE_PRESETS, splitRangeByMonth, validateImportRange } from './import-range';
+import {
+  clampImportRange,
+  getPresetRange,
+  RANGE_PRESETS,
+  splitRangeByMonth,
+  validateImportRange,
+} from './import-range';
 
 const epochDays = fc.integer({ min: 18_000, max: 24_000 });
 
@@ -17,6 +23,16 @@ describe('validateImportRange', () => {
     ['2027-01-21', '2027-01-20', 'end-before-start'],
   ])('gives %s to %s the error %s', (startDate, endDate, expectedError) => {
     expect(validateImportRange({ startDate, endDate })).toBe(expectedError);
+  });
+});
+
+describe('clampImportRange', () => {
+  it.each([
+    ['2026-12-31', '2027-01-21'],
+    ['2027-06-30', '2027-06-30'],
+    ['2031-01-01', '2029-01-20'],
+  ])('gives the end date %s as %s when the start is 2027-01-21', (endDate, expectedEndDate) => {
+    expect(clampImportRange({ startDate: '2027-01-21', endDate }).endDate).toBe(expectedEndDate);
   });
 });
 

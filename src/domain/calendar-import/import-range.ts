@@ -1,6 +1,8 @@
 import { addDays, type DateRange, getDateParts, type LocalDate } from '@/domain/dates/local-date';
 import { addMonths, getMonthRange, getYearMonth } from '@/domain/dates/year-month';
 
+import { clamp } from './clamp';
+
 const MAX_IMPORT_MONTHS = 24;
 
 export const RANGE_PRESETS = ['month', 'year', 'two-years'] as const;
@@ -17,6 +19,11 @@ export function getLatestEndDate(startDate: LocalDate): LocalDate {
 export function validateImportRange({ startDate, endDate }: DateRange): ImportRangeError | null {
   if (endDate < startDate) return 'end-before-start';
   return endDate > getLatestEndDate(startDate) ? 'too-long' : null;
+}
+
+/** Moves the end by the least amount that makes `range` valid. */
+export function clampImportRange({ startDate, endDate }: DateRange): DateRange {
+  return { startDate, endDate: clamp(endDate, startDate, getLatestEndDate(startDate)) };
 }
 
 export function getPresetRange(preset: RangePreset, today: LocalDate): DateRange {

@@ -17,11 +17,11 @@ export interface WidgetViewOptions {
 
 export function createWidgetViews(
   { name, width, height, fontScale }: WidgetInstance,
-  { i18n, format, preferences: { isRightToLeft } }: Localization,
+  localization: Localization,
   { content, hasLogFailed = false }: WidgetViewOptions,
 ): WidgetViews {
   const createView = (colors: Colors): JSX.Element => {
-    const environment = { colors, i18n, format, isRightToLeft, width, height, fontScale };
+    const environment = { ...localization, colors, width, height, fontScale };
     if (!content) return <UnavailableWidget environment={environment} />;
     if (name === 'MonthWidget') return <MonthWidget environment={environment} content={content} />;
     return <TodayWidget environment={environment} content={content} hasLogFailed={hasLogFailed} />;

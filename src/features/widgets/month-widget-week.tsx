@@ -5,6 +5,7 @@ import { type CellMetrics, type FittedDay, fitWeek } from '@/domain/calendar/fit
 import type { Bar, WeekLayout } from '@/domain/calendar/month-layout';
 import { coversColumn } from '@/domain/calendar/period-lanes';
 import { DAYS_PER_WEEK, getDateParts, type LocalDate } from '@/domain/dates/local-date';
+import { describeDay } from '@/features/calendar/describe-day';
 
 import {
   createOpenDayAction,
@@ -62,24 +63,21 @@ interface DayCellProps {
   environment: WidgetEnvironment;
   day: FittedDay;
   bars: Bar[];
-  isToday: boolean;
+  today: LocalDate;
   metrics: WidgetCellMetrics;
 }
 
-function DayCell({ environment, day, bars, isToday, metrics }: DayCellProps): JSX.Element {
-  const { colors, format } = environment;
+function DayCell({ environment, day, bars, today, metrics }: DayCellProps): JSX.Element {
+  const { colors } = environment;
+  const isToday = day.date === today;
   const [holidayName] = day.holidayNames;
   const dayColor = holidayName ? colors.danger : day.isInMonth ? colors.text : colors.secondaryText;
-  const itemLabels = new Set([...day.marks, ...bars].map(({ label }) => label));
   const markRows = splitIntoRows(listMarkElements(day, metrics, colors.secondaryText), metrics.marksPerRow);
 
   return (
     <FlexWidget
       style={{ flex: 1, width: 0, height: 'match_parent', alignItems: 'center' }}
-      {...createOpenDayAction(
-        day.date,
-        [format.date(day.date, 'full'), ...day.holidayNames, ...itemLabels].join(', '),
-      )}
+      {...createOpenDayAction(day.date, describeDay({ day, bars, today }, environment))}
     >
       <FlexWidget
         style={{
@@ -169,7 +167,7 @@ interface MonthWidgetWeekProps {
 export function MonthWidgetWeek({ environment, week, today, cellSize }: MonthWidgetWeekProps): JSX.Element {
   const metrics = createCellMetrics(cellSize);
   const { days, visibleBars, laneHeight } = fitWeek(week, metrics);
-  const drawnBars = environment.isRightToLeft ? visibleBars.map(mirrorBar) : visibleBars;
+  const drawnBars = environment.preferences.isRightToLeft ? visibleBars.map(mirrorBar) : visibleBars;
   return (
     <OverlapWidget style={{ width: 'match_parent', height: cellSize.height }}>
       <WidgetRow environment={environment} style={{ width: 'match_parent', height: 'match_parent' }}>
@@ -179,7 +177,7 @@ export function MonthWidgetWeek({ environment, week, today, cellSize }: MonthWid
             environment={environment}
             day={day}
             bars={week.bars.filter((bar) => coversColumn(bar, column))}
-            isToday={day.date === today}
+            today={today}
             metrics={metrics}
           />
         ))}

@@ -129,14 +129,14 @@ interface TodayWidgetProps {
 }
 
 function getMessage({ environment: { i18n }, content, hasLogFailed }: TodayWidgetProps): string | null {
-  if (hasLogFailed) return i18n._(msg`Couldn’t save. Try again.`);
+  if (hasLogFailed) return i18n._(msg`Couldn't save`);
   if (content.state !== 'ready') return i18n._(WIDGET_MESSAGES[content.state]);
   return content.todayItems.length === 0 ? i18n._(msg`Nothing logged today`) : null;
 }
 
 export function TodayWidget(props: TodayWidgetProps): JSX.Element {
   const { environment, content, hasLogFailed } = props;
-  const { colors, format, isRightToLeft } = environment;
+  const { colors, format, preferences } = environment;
   const { today, todayItems, chipTypes } = content;
   const layout = layoutTodayWidget(environment, {
     itemCount: todayItems.length,
@@ -165,7 +165,7 @@ export function TodayWidget(props: TodayWidgetProps): JSX.Element {
             text={message}
             color={hasLogFailed ? colors.danger : colors.secondaryText}
             fontSize={layout.fontSize}
-            textAlign={isRightToLeft ? 'right' : 'left'}
+            textAlign={preferences.isRightToLeft ? 'right' : 'left'}
             maxLines={Math.min(layout.rowCount, MAX_MESSAGE_LINES)}
           />
         ) : (

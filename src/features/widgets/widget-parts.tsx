@@ -17,9 +17,8 @@ import type { Localization } from '@/i18n/localization';
 import { type Colors, RADIUS } from '@/ui/tokens';
 
 /** Passed down as a prop, in place of React context. */
-export interface WidgetEnvironment extends Pick<Localization, 'i18n' | 'format'> {
+export interface WidgetEnvironment extends Localization {
   colors: Colors;
-  isRightToLeft: boolean;
   width: number;
   height: number;
   fontScale: number;
@@ -48,7 +47,7 @@ interface ContainerProps extends ClickActionProps {
 
 /** The library always lays out from left to right, so the widgets mirror themselves. */
 export function WidgetRow({ environment, style, children, ...clickProps }: ContainerProps): JSX.Element {
-  const { isRightToLeft } = environment;
+  const { isRightToLeft } = environment.preferences;
   const items = Children.toArray(children);
   const justifyContent = isRightToLeft ? 'flex-end' : 'flex-start';
   return (
@@ -62,7 +61,7 @@ export function WidgetRow({ environment, style, children, ...clickProps }: Conta
 }
 
 export function WidgetColumn({ environment, style, children, ...clickProps }: ContainerProps): JSX.Element {
-  const alignItems = environment.isRightToLeft ? 'flex-end' : 'flex-start';
+  const alignItems = environment.preferences.isRightToLeft ? 'flex-end' : 'flex-start';
   return (
     <FlexWidget {...clickProps} style={{ alignItems, ...style }}>
       {Children.toArray(children)}

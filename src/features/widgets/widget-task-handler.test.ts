@@ -82,7 +82,7 @@ describe('a click on a chip', () => {
 
     await clickWalkChip();
 
-    expect(getWidgetText(todayWidget.getTree())).toContain('Couldn’t save. Try again.');
+    expect(getWidgetText(todayWidget.getTree())).toContain("Couldn't save");
   });
 });
 
