@@ -33,7 +33,6 @@ import { assertFreeSpace, deleteTemporaryFiles } from './storage';
 export interface CreatedBackup {
   uri: string;
   fileName: string;
-  fileSize: number;
   manifest: BackupManifest;
   /** Entries that were exported without their photo, because its file is missing. */
   missingPhotoCount: number;
@@ -139,8 +138,7 @@ export async function createBackup(
     await assertArchiveIsComplete(platform, uri, manifest);
     await deleteTemporaryFiles(files, directory);
     reportProgress(options, 1);
-    const { missingPhotoCount } = snapshot;
-    return { uri, fileName, fileSize: await files.getFileSize(uri), manifest, missingPhotoCount };
+    return { uri, fileName, manifest, missingPhotoCount: snapshot.missingPhotoCount };
   } catch (error) {
     await deleteTemporaryFiles(files, outputDirectory);
     throw error;

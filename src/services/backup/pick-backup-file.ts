@@ -27,7 +27,7 @@ async function listArchive({ files, archive }: Platform, archiveUri: string): Pr
 }
 
 /** Resolves to null when the user cancels the picker. */
-export async function pickBackupFile(platform: Platform): Promise<BackupFile | null> {
+export async function pickBackupFile(platform: Platform, signal?: AbortSignal): Promise<BackupFile | null> {
   const { files } = platform;
   const document = await platform.documentPicker.pickDocument();
   if (!document) return null;
@@ -39,6 +39,7 @@ export async function pickBackupFile(platform: Platform): Promise<BackupFile | n
     await files.createDirectory(stagingDirectory);
     await files.move(document.uri, archiveUri);
     const entries = await listArchive(platform, archiveUri);
+    signal?.throwIfAborted();
     return {
       name: document.name,
       stagingDirectory,
