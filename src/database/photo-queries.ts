@@ -11,3 +11,8 @@ export async function listReferencedPhotoPaths(database: Database): Promise<stri
     .execute();
   return rows.map(({ photoPath }) => photoPath);
 }
+
+export async function isPhotoReferenced(database: Database, photoPath: string): Promise<boolean> {
+  const query = database.selectFrom('entries').select('id').where('photoPath', '=', photoPath);
+  return (await query.executeTakeFirst()) !== undefined;
+}

@@ -91,6 +91,11 @@ export function createDraftFromEntry(
   };
 }
 
+export function hasDraftChanged(initial: EntryDraft, current: EntryDraft): boolean {
+  // Edits spread the initial draft, so both have their keys in the same order.
+  return JSON.stringify(initial) !== JSON.stringify(current);
+}
+
 /** A period keeps its end date while that is still after `startDate`, and otherwise keeps its length. */
 export function changeStartDate(draft: EntryDraft, startDate: LocalDate): EntryDraft {
   const extraDayCount = Math.max(0, countDaysBetween(draft.startDate, draft.endDate));

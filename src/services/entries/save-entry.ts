@@ -2,23 +2,27 @@ import { findEntry, insertEntries, updateEntry } from '@/database/entry-reposito
 import { getRecordType } from '@/database/record-type-repository';
 import { findReminderOfEntry, upsertReminder } from '@/database/reminder-repository';
 import type { Entry } from '@/domain/entries/entry';
-import type { EntryInput, EntryWithReminder } from '@/domain/entries/entry-draft';
+import type { EntryInput } from '@/domain/entries/entry-draft';
 import { findNextOccurrence } from '@/domain/reminders/occurrences';
 import { isScheduleUnchanged, type Reminder, type ReminderSchedule } from '@/domain/reminders/reminder';
 import { commitWrite } from '@/services/commit-write';
 import { getTimestamp } from '@/services/current-time';
 import { deletePhotoFiles } from '@/services/photos/delete-photo-files';
-import { requestReminderState } from '@/services/reminders/attach-reminder';
+import { requestReminderState } from '@/services/reminders/permissions';
 import { getZonedNow } from '@/services/reminders/zoned-now';
 import type { ServiceContext } from '@/services/service-context';
+
+export interface SaveEntryResult {
+  /** True when this save gave the reminder the state `failed`, because notification permission is denied. */
+  hasReminderJustFailed: boolean;
+}
 
 /** The reminder that the entry has after the save. It can prompt for permission, so it runs outside the transaction. */
 async function resolveReminder(
   context: ServiceContext,
-  entryId: string,
+  { entryId, stored }: { entryId: string; stored: Reminder | null },
   schedule: ReminderSchedule | null,
 ): Promise<Reminder | null> {
-  const stored = await findReminderOfEntry(context.database, entryId);
   if (schedule === null) return stored && { ...stored, state: 'cancelled', notificationId: null };
   const hasEnded = findNextOccurrence(schedule, getZonedNow(context.platform.clock)) === null;
   if (hasEnded && isScheduleUnchanged(stored, schedule)) return stored;
@@ -40,9 +44,10 @@ export async function saveEntry(
   context: ServiceContext,
   entryId: string,
   { reminder: schedule, ...fields }: EntryInput,
-): Promise<EntryWithReminder> {
-  const reminder = await resolveReminder(context, entryId, schedule);
-  const { entry, previousPhotoPath } = await commitWrite(context, async (transaction) => {
+): Promise<SaveEntryResult> {
+  const stored = await findReminderOfEntry(context.database, entryId);
+  const reminder = await resolveReminder(context, { entryId, stored }, schedule);
+  const previousPhotoPath = await commitWrite(context, async (transaction) => {
     const { kind } = await getRecordType(transaction, fields.typeId);
     if ((kind === 'number') !== (fields.value !== null)) {
       throw new Error(`value ${fields.value} is invalid for kind ${kind}`);
@@ -52,8 +57,8 @@ export async function saveEntry(
     const entry: Entry = { id: entryId, ...fields, createdAt: previous?.createdAt ?? updatedAt, updatedAt };
     await (previous ? updateEntry(transaction, entry) : insertEntries(transaction, [entry]));
     if (reminder) await upsertReminder(transaction, reminder);
-    return { entry, previousPhotoPath: previous?.photoPath ?? null };
+    return previous?.photoPath ?? null;
   });
-  if (previousPhotoPath !== entry.photoPath) await deletePhotoFiles(context, [previousPhotoPath]);
-  return { entry, reminder };
+  if (previousPhotoPath !== fields.photoPath) await deletePhotoFiles(context, [previousPhotoPath]);
+  return { hasReminderJustFailed: reminder?.state === 'failed' && stored?.state !== 'failed' };
 }

@@ -4,12 +4,8 @@ import type { Reminder, ReminderSchedule } from '@/domain/reminders/reminder';
 import { commitWrite } from '@/services/commit-write';
 import type { ServiceContext } from '@/services/service-context';
 
+import { requestReminderState } from './permissions';
 import { getZonedNow } from './zoned-now';
-
-/** Asks for notification permission where needed, and resolves to the state in which a reminder is saved. */
-export async function requestReminderState({ platform }: ServiceContext): Promise<'scheduled' | 'failed'> {
-  return (await platform.notifications.requestPermission()) ? 'scheduled' : 'failed';
-}
 
 /**
  * Adds a reminder to an entry that has none. Its state is `failed` when notification permission is denied.
