@@ -21,7 +21,7 @@ function createReportLabels({ i18n, format }: Localization): ReportLabels {
     dayOfWeek: i18n._(msg`Day of the week`),
     timeOfDay: i18n._(msg`Time of day`),
     noEntries: i18n._(msg`No entries on these dates`),
-    missingPhoto: i18n._(msg`Photo unavailable`),
+    missingPhoto: i18n._(msg`Photo not found`),
     timesOfDay: {
       morning: i18n._(msg`Morning`),
       afternoon: i18n._(msg`Afternoon`),

@@ -142,7 +142,7 @@ describe('with a photo', () => {
   it('says when its file is missing', async () => {
     const { createMarkup } = await setUpReport({ entries });
 
-    expect(await createMarkup({ includesPhotos: true })).toContain('Photo unavailable');
+    expect(await createMarkup({ includesPhotos: true })).toContain('Photo not found');
   });
 
   it('leaves no file outside the temporary directory', async () => {
