@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type WeekStart,
 } from '@/domain/dates/local-date';
-import { getMonthRange, type YearMonth } from '@/domain/dates/year-month';
+import { getMonthRange, getYearMonth, type YearMonth } from '@/domain/dates/year-month';
 
 export const HEATMAP_WEEK_COUNT = 26;
 export const HEATMAP_STEP_COUNT = 5;
@@ -52,4 +52,14 @@ export function calculateHeatmapDays(
   }));
   const stepsByCount = calculateStepsByCount(days.map(({ entryCount }) => entryCount));
   return days.map((day) => ({ ...day, step: stepsByCount.get(day.entryCount) ?? 0 }));
+}
+
+/** The middle week of each month that has at least two weeks in `days`. A week belongs to the month of its first day. */
+export function listMonthColumns(days: readonly HeatmapDay[]): { month: YearMonth; columnIndex: number }[] {
+  const columnMonths = days.filter((_, index) => index % DAYS_PER_WEEK === 0).map(({ date }) => getYearMonth(date));
+  return [...new Set(columnMonths)].flatMap((month) => {
+    const firstIndex = columnMonths.indexOf(month);
+    const lastIndex = columnMonths.lastIndexOf(month);
+    return lastIndex > firstIndex ? { month, columnIndex: Math.floor((firstIndex + lastIndex) / 2) } : [];
+  });
 }

@@ -3,7 +3,8 @@ import { buildAxisStyle, buildBaseOption, type ChartOption, type ChartTheme } fr
 const MUTED_OPACITY = 0.45;
 
 export interface BarChartData {
-  labels: readonly string[];
+  /** Without it, the chart has no category labels. */
+  labels?: readonly string[];
   counts: readonly number[];
   color: string;
   /** The other bars are muted. With null, none is. */
@@ -16,11 +17,12 @@ export function buildBarChartOption(data: BarChartData, theme: ChartTheme): Char
   const { labels, counts, color, emphasizedIndex, maxCount = Math.max(...counts) } = data;
   const axisStyle = buildAxisStyle(theme);
   return {
-    ...buildBaseOption({ top: theme.fontSize * 2, horizontal: 0 }),
+    ...buildBaseOption({ top: theme.fontSize * 2, bottom: 0, horizontal: 0 }),
     xAxis: {
       ...axisStyle,
       type: 'category',
-      data: [...labels],
+      show: labels !== undefined,
+      data: counts.map((_, index) => labels?.[index] ?? ''),
       inverse: theme.isRtl,
       axisLabel: { ...axisStyle.axisLabel, interval: 0 },
     },

@@ -39,6 +39,14 @@ export function buildAxisStyle(theme: ChartTheme): AxisStyle {
   };
 }
 
+/** A hidden axis with `count` equal bands. */
+export function buildIndexAxis(
+  count: number,
+  { inverse }: { inverse: boolean },
+): { type: 'category'; show: false; inverse: boolean; data: number[] } {
+  return { type: 'category', show: false, inverse, data: Array.from({ length: count }, (_, index) => index) };
+}
+
 /** A vertical axis at the start edge, with round ticks and faint grid lines. */
 export function buildValueAxis(
   theme: ChartTheme,
@@ -58,16 +66,16 @@ export function buildValueAxis(
 }
 
 /** Static, because each animation frame would redraw the SVG on the JavaScript thread. */
-export function buildBaseOption(padding: { top: number; horizontal: number }): ChartOption {
+export function buildBaseOption(padding: { top: number; bottom: number; horizontal: number }): ChartOption {
   return {
     animation: false,
     grid: {
       top: padding.top,
-      bottom: 0,
+      bottom: padding.bottom,
       left: padding.horizontal,
       right: padding.horizontal,
       // Shrinks the plot until the axis labels fit.
-      outerBounds: { top: 1, bottom: 1, left: 1, right: 1 },
+      outerBounds: { top: 0, bottom: 0, left: 0, right: 0 },
       outerBoundsContain: 'axisLabel',
     },
   };

@@ -1,5 +1,5 @@
 import {
-  buildAxisStyle,
+  buildIndexAxis,
   buildBaseOption,
   buildValueAxis,
   type ChartOption,
@@ -15,28 +15,16 @@ export interface ComparisonSeries {
 }
 
 export interface ComparisonChartData {
-  labels: readonly string[];
+  monthCount: number;
   series: readonly ComparisonSeries[];
-  selectedIndex: number;
+  selectedIndex: number | null;
 }
 
 export function buildComparisonChartOption(data: ComparisonChartData, theme: ChartTheme): ChartOption {
-  const { labels, series, selectedIndex } = data;
-  const axisStyle = buildAxisStyle(theme);
+  const { monthCount, series, selectedIndex } = data;
   return {
-    ...buildBaseOption({ top: 10, horizontal: 0 }),
-    xAxis: {
-      ...axisStyle,
-      type: 'category',
-      data: [...labels],
-      inverse: theme.isRtl,
-      // Every third label, counted from the last month.
-      axisLabel: {
-        ...axisStyle.axisLabel,
-        margin: 12,
-        interval: (index) => (labels.length - index) % 3 === 1,
-      },
-    },
+    ...buildBaseOption({ top: 10, bottom: 8, horizontal: 0 }),
+    xAxis: buildIndexAxis(monthCount, { inverse: theme.isRtl }),
     yAxis: buildValueAxis(theme, { minInterval: 1, includesZero: true }),
     series: series.map(({ counts, color, isDashed }) => ({
       type: 'line',

@@ -1,4 +1,4 @@
-import { buildAxisStyle, buildBaseOption, type ChartOption, type ChartTheme } from './chart-option';
+import { buildBaseOption, buildIndexAxis, type ChartOption, type ChartTheme } from './chart-option';
 
 export interface HeatmapCell {
   columnIndex: number;
@@ -9,10 +9,11 @@ export interface HeatmapCell {
 }
 
 export interface HeatmapChartData {
-  columnLabels: readonly string[];
-  rowLabels: readonly string[];
+  columnCount: number;
+  rowCount: number;
   cells: readonly HeatmapCell[];
-  selectedCell?: HeatmapCell;
+  /** An index into `cells`. */
+  selectedIndex: number | null;
   stepColors: readonly string[];
   cellGap: number;
   cellRadius: number;
@@ -23,27 +24,11 @@ function toDataValue({ columnIndex, rowIndex, step }: HeatmapCell): number[] {
 }
 
 export function buildHeatmapOption(data: HeatmapChartData, theme: ChartTheme): ChartOption {
-  const { columnLabels, rowLabels, cells, selectedCell, stepColors, cellGap, cellRadius } = data;
-  const axisStyle = buildAxisStyle(theme);
-  const axisLabel = { ...axisStyle.axisLabel, interval: 0, margin: 5 };
+  const { columnCount, rowCount, cells, selectedIndex, stepColors, cellGap, cellRadius } = data;
   return {
-    ...buildBaseOption({ top: 0, horizontal: 0 }),
-    xAxis: {
-      ...axisStyle,
-      type: 'category',
-      data: [...columnLabels],
-      position: 'top',
-      inverse: theme.isRtl,
-      axisLabel,
-    },
-    yAxis: {
-      ...axisStyle,
-      type: 'category',
-      data: [...rowLabels],
-      position: theme.isRtl ? 'right' : 'left',
-      inverse: true,
-      axisLabel,
-    },
+    ...buildBaseOption({ top: 0, bottom: 0, horizontal: 0 }),
+    xAxis: buildIndexAxis(columnCount, { inverse: theme.isRtl }),
+    yAxis: buildIndexAxis(rowCount, { inverse: true }),
     visualMap: {
       type: 'piecewise',
       show: false,
@@ -69,7 +54,7 @@ export function buildHeatmapOption(data: HeatmapChartData, theme: ChartTheme): C
           borderWidth: 1.5,
           borderRadius: cellRadius,
         },
-        data: selectedCell ? [toDataValue(selectedCell)] : [],
+        data: cells.filter((_, index) => index === selectedIndex).map(toDataValue),
       },
     ],
   };

@@ -18,7 +18,8 @@ export interface TrendChartData {
   color: string;
   today: LocalDate;
   selectedIndex: number | null;
-  formatTick(date: LocalDate, tickUnit: TickUnit): string;
+  /** Without it, the chart has no date labels. */
+  formatTick?: (date: LocalDate, tickUnit: TickUnit) => string;
 }
 
 /** The horizontal axis counts epoch days. A time axis would shift dates with the time zone. */
@@ -29,10 +30,11 @@ export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): 
   const axisStyle = buildAxisStyle(theme);
   const coordinates = points.map((point) => [getPointEpochDay(point), point.average]);
   return {
-    ...buildBaseOption({ top: 10, horizontal: 8 }),
+    ...buildBaseOption({ top: 10, bottom: 8, horizontal: 8 }),
     xAxis: {
       ...axisStyle,
       type: 'value',
+      show: formatTick !== undefined,
       inverse: theme.isRtl,
       min: toEpochDay(dateAxis.startDate),
       max: toEpochDay(dateAxis.endDate),
@@ -42,7 +44,7 @@ export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): 
         margin: 12,
         hideOverlap: true,
         customValues: dateAxis.tickDates.map(toEpochDay),
-        formatter: (epochDay: number) => formatTick(fromEpochDay(epochDay), dateAxis.tickUnit),
+        formatter: (epochDay: number) => formatTick?.(fromEpochDay(epochDay), dateAxis.tickUnit) ?? '',
       },
     },
     yAxis: buildValueAxis(theme, { minInterval: SMALLEST_VALUE_STEP, includesZero: false }),

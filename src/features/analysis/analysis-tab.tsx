@@ -1,9 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
 import { Screen } from '@/ui/screen';
 
+// The screens import statistics libraries that launch does not need.
+const AnalysisNavigator = lazy(async () => ({
+  default: (await import('./analysis-navigator')).AnalysisNavigator,
+}));
+
 export function AnalysisTab(): ReactElement {
   const { t } = useLingui();
-  return <Screen title={t`Analysis`} />;
+  return (
+    <Suspense fallback={<Screen title={t`Analysis`} />}>
+      <AnalysisNavigator />
+    </Suspense>
+  );
 }

@@ -1,6 +1,6 @@
 import { countEntriesByDate, countEntriesByMonth } from '@/database/analysis-queries';
 import { calculateHeatmapDays, getHeatmapRange, type HeatmapDay } from '@/domain/analysis/heatmap';
-import type { LocalDate, WeekStart } from '@/domain/dates/local-date';
+import type { DateRange, LocalDate, WeekStart } from '@/domain/dates/local-date';
 import { addMonths, getMonthRange, type YearMonth } from '@/domain/dates/year-month';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -15,6 +15,7 @@ export interface TypeMonth {
   month: YearMonth;
   entryCount: number;
   previousEntryCount: number;
+  heatmapRange: DateRange;
   heatmapDays: HeatmapDay[];
 }
 
@@ -33,6 +34,7 @@ export async function loadTypeMonth(
     month,
     entryCount: countsByMonth.get(month) ?? 0,
     previousEntryCount: countsByMonth.get(previousMonth) ?? 0,
+    heatmapRange,
     heatmapDays: calculateHeatmapDays(heatmapRange, countsByDate),
   };
 }
