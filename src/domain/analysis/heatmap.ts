@@ -56,7 +56,9 @@ export function calculateHeatmapDays(
 
 /** The middle week of each month that has at least two weeks in `days`. A week belongs to the month of its first day. */
 export function listMonthColumns(days: readonly HeatmapDay[]): { month: YearMonth; columnIndex: number }[] {
-  const columnMonths = days.filter((_, index) => index % DAYS_PER_WEEK === 0).map(({ date }) => getYearMonth(date));
+  const columnMonths = days
+    .filter((_, index) => index % DAYS_PER_WEEK === 0)
+    .map(({ date }) => getYearMonth(date));
   return [...new Set(columnMonths)].flatMap((month) => {
     const firstIndex = columnMonths.indexOf(month);
     const lastIndex = columnMonths.lastIndexOf(month);

@@ -22,7 +22,10 @@ export function AnalysisNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Overview">
         {({ navigation }) => (
-          <OverviewScreen {...monthProps} onOpenType={(typeId) => navigation.navigate('TypeDetail', { typeId })} />
+          <OverviewScreen
+            {...monthProps}
+            onOpenType={(typeId) => navigation.navigate('TypeDetail', { typeId })}
+          />
         )}
       </Stack.Screen>
       <Stack.Screen name="TypeDetail">

@@ -20,8 +20,10 @@ export interface AnalysisText {
 export function useAnalysisText(): AnalysisText {
   const { t } = useLingui();
   const format = useFormat();
-  const formatEntryCount = (entryCount: number): string => t`${plural(entryCount, { one: '# entry', other: '# entries' })}`;
-  const describeCount = (label: string, entryCount: number): string => `${label}: ${formatEntryCount(entryCount)}`;
+  const formatEntryCount = (entryCount: number): string =>
+    t`${plural(entryCount, { one: '# entry', other: '# entries' })}`;
+  const describeCount = (label: string, entryCount: number): string =>
+    `${label}: ${formatEntryCount(entryCount)}`;
   return {
     timesOfDay: { morning: t`Morning`, afternoon: t`Afternoon`, evening: t`Evening`, night: t`Night` },
     formatEntryCount,

@@ -23,7 +23,13 @@ export function toBandLabels(texts: readonly string[]): AxisLabel[] {
   return texts.map((text, position) => ({ position, text }));
 }
 
-export function ChartText({ children, style }: { children: string; style?: StyleProp<TextStyle> }): ReactElement {
+export function ChartText({
+  children,
+  style,
+}: {
+  children: string;
+  style?: StyleProp<TextStyle>;
+}): ReactElement {
   return (
     <Text
       tone="secondaryText"

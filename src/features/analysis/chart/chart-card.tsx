@@ -20,7 +20,11 @@ export function ChartCard({ title, caption, readout, children }: ChartCardProps)
         <Text variant="subheading" role="heading">
           {title}
         </Text>
-        <Text variant="caption" tone={readout ? 'text' : 'secondaryText'} style={readout ? styles.readout : null}>
+        <Text
+          variant="caption"
+          tone={readout ? 'text' : 'secondaryText'}
+          style={readout ? styles.readout : null}
+        >
           {readout ?? caption}
         </Text>
       </View>

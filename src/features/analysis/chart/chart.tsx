@@ -20,7 +20,14 @@ interface ChartProps {
   onPress?: (x: number, y: number) => void;
 }
 
-export function Chart({ option, summary, labels, labelPosition, plotStyle, onPress }: ChartProps): ReactElement {
+export function Chart({
+  option,
+  summary,
+  labels,
+  labelPosition,
+  plotStyle,
+  onPress,
+}: ChartProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [scale, setScale] = useState<HorizontalScale | null>(null);
   const { data: library, isError } = useChartLibrary({ enabled: width > 0 });
@@ -47,7 +54,9 @@ export function Chart({ option, summary, labels, labelPosition, plotStyle, onPre
   }, [library, width, height, option]);
 
   const handleRelease = ({ nativeEvent }: GestureResponderEvent): void => {
-    const [x, y] = chartRef.current?.convertFromPixel({ gridIndex: 0 }, [nativeEvent.locationX, nativeEvent.locationY]) ?? [];
+    const [x, y] =
+      chartRef.current?.convertFromPixel({ gridIndex: 0 }, [nativeEvent.locationX, nativeEvent.locationY]) ??
+      [];
     if (x !== undefined && y !== undefined) onPress?.(x, y);
   };
 
@@ -64,7 +73,9 @@ export function Chart({ option, summary, labels, labelPosition, plotStyle, onPre
         onStartShouldSetResponder={() => onPress !== undefined}
         onResponderRelease={handleRelease}
       >
-        <View style={styles.plot}>{library && <library.SvgChart ref={elementRef} handleGesture={false} />}</View>
+        <View style={styles.plot}>
+          {library && <library.SvgChart ref={elementRef} handleGesture={false} />}
+        </View>
       </View>
       <ColumnLabels labels={labels} scale={scale} chartWidth={width} />
     </View>

@@ -28,7 +28,8 @@ export function GridChart(props: GridChartProps): ReactElement {
   const option = useMemo(() => buildHeatmapOption(data, theme), [data, theme]);
   const selectCell = (x: number, y: number): void => {
     const cellIndex = cells.findIndex(
-      ({ columnIndex, rowIndex }) => columnIndex === clampIndex(x, columnCount) && rowIndex === clampIndex(y, rowCount),
+      ({ columnIndex, rowIndex }) =>
+        columnIndex === clampIndex(x, columnCount) && rowIndex === clampIndex(y, rowCount),
     );
     if (cellIndex >= 0) onSelect(cellIndex);
   };

@@ -26,7 +26,13 @@ function orderByPreference(recordTypes: readonly RecordType[], typeIds: readonly
   return [...new Set([...selectedTypes, ...activeTypes, ...recordTypes])];
 }
 
-function Comparison({ recordTypes, month }: { recordTypes: readonly RecordType[]; month: YearMonth }): ReactElement {
+function Comparison({
+  recordTypes,
+  month,
+}: {
+  recordTypes: readonly RecordType[];
+  month: YearMonth;
+}): ReactElement {
   const { t } = useLingui();
   const { describeRange } = useAnalysisText();
   const request = { month, today: useToday(), weekStart: useWeekStart() };

@@ -19,6 +19,7 @@ import { SPACING } from '@/ui/tokens';
 
 import type { ComparisonSide } from './use-comparison-sides';
 
+const MONTH_COUNT = 12;
 const PLOT_STYLE = { height: 160 };
 
 /** A sample of the side's line, its name, and `count`. */
@@ -29,8 +30,20 @@ function LegendRow({ side, count }: { side: ComparisonSide; count: number | null
   return (
     <View accessible aria-label={`${name}, ${countText}`} style={layout.row}>
       <Svg width={28} height={12}>
-        <Line x1={0} y1={6} x2={28} y2={6} stroke={color} strokeWidth={2.5} strokeDasharray={isDashed ? '6 16' : undefined} />
-        {isDashed ? <Polygon points="14,1 19,6 14,11 9,6" fill={color} /> : <Circle cx={14} cy={6} r={4} fill={color} />}
+        <Line
+          x1={0}
+          y1={6}
+          x2={28}
+          y2={6}
+          stroke={color}
+          strokeWidth={2.5}
+          strokeDasharray={isDashed ? '6 16' : undefined}
+        />
+        {isDashed ? (
+          <Polygon points="14,1 19,6 14,11 9,6" fill={color} />
+        ) : (
+          <Circle cx={14} cy={6} r={4} fill={color} />
+        )}
       </Svg>
       <View style={[layout.wrap, styles.legendTexts]}>
         <Text variant="detail" style={layout.shrink}>
@@ -55,23 +68,28 @@ export function MonthlyCountsCard({ sides, month, caption }: MonthlyCountsCardPr
   const { describeCount } = useAnalysisText();
   const [selectedIndex, toggleIndex] = useSelection(sides);
   const months = listTwelveMonths(month);
-  const monthCount = months.length;
   const monthNames = months.map((yearMonth) => format.month(yearMonth, 'longWithYear'));
 
   const option = useMemo(
-    () => buildComparisonChartOption({ monthCount, series: sides, selectedIndex }, theme),
-    [monthCount, sides, selectedIndex, theme],
+    () => buildComparisonChartOption({ monthCount: MONTH_COUNT, series: sides, selectedIndex }, theme),
+    [sides, selectedIndex, theme],
   );
   const summary = sides
     .flatMap(({ name, counts }) => [
       name,
-      ...counts.flatMap((count, index) => (count === null ? [] : describeCount(monthNames[index] ?? '', count))),
+      ...counts.flatMap((count, index) =>
+        count === null ? [] : describeCount(monthNames[index] ?? '', count),
+      ),
     ])
     .join(', ');
   const labels = toBandLabels(months.map((yearMonth) => format.month(yearMonth, 'short')));
 
   return (
-    <ChartCard title={t`Entries per month`} caption={caption} readout={selectedIndex === null ? null : monthNames[selectedIndex]}>
+    <ChartCard
+      title={t`Entries per month`}
+      caption={caption}
+      readout={selectedIndex === null ? null : monthNames[selectedIndex]}
+    >
       <View style={styles.legend}>
         {sides.map((side) => (
           <LegendRow
@@ -86,7 +104,7 @@ export function MonthlyCountsCard({ sides, month, caption }: MonthlyCountsCardPr
         summary={summary}
         labels={labels.filter(({ position }) => position % 2 === 1)}
         plotStyle={PLOT_STYLE}
-        onPress={(x) => toggleIndex(clampIndex(x, monthCount))}
+        onPress={(x) => toggleIndex(clampIndex(x, MONTH_COUNT))}
       />
     </ChartCard>
   );

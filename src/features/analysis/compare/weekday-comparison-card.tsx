@@ -35,7 +35,11 @@ export function WeekdayComparisonCard({ sides, caption }: WeekdayComparisonCardP
   };
 
   return (
-    <ChartCard title={t`Day of week`} caption={caption} readout={selectedIndex === null ? null : describeWeekday(selectedIndex)}>
+    <ChartCard
+      title={t`Day of week`}
+      caption={caption}
+      readout={selectedIndex === null ? null : describeWeekday(selectedIndex)}
+    >
       <View style={styles.sides}>
         {sides.map(({ name, color, distribution: { weekdayCounts } }) => (
           <View key={name} style={styles.side}>

@@ -20,7 +20,13 @@ import { TypeMarker } from '@/ui/type-marker';
 
 import { TypeCountRow } from './type-count-row';
 
-function Totals({ entryCount, mostLoggedType }: { entryCount: number; mostLoggedType: RecordType }): ReactElement {
+function Totals({
+  entryCount,
+  mostLoggedType,
+}: {
+  entryCount: number;
+  mostLoggedType: RecordType;
+}): ReactElement {
   const { t } = useLingui();
   const format = useFormat();
   return (

@@ -18,7 +18,12 @@ interface TypeCountRowProps extends TypeCount {
   onPress: () => void;
 }
 
-export function TypeCountRow({ recordType, entryCount, maxEntryCount, onPress }: TypeCountRowProps): ReactElement {
+export function TypeCountRow({
+  recordType,
+  entryCount,
+  maxEntryCount,
+  onPress,
+}: TypeCountRowProps): ReactElement {
   const { describeCount } = useAnalysisText();
   const format = useFormat();
   return (

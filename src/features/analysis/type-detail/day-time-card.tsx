@@ -37,7 +37,15 @@ export function DayTimeCard({ distribution, color, caption }: DistributionCardPr
       })),
     );
     const rowCount = TIMES_OF_DAY.length;
-    return { columnCount: DAYS_PER_WEEK, rowCount, cells, selectedIndex, stepColors, cellGap: 4, cellRadius: 10 };
+    return {
+      columnCount: DAYS_PER_WEEK,
+      rowCount,
+      cells,
+      selectedIndex,
+      stepColors,
+      cellGap: 4,
+      cellRadius: 10,
+    };
   }, [gridCounts, selectedIndex, stepColors, format]);
 
   const counts = gridCounts.flat();
@@ -45,7 +53,11 @@ export function DayTimeCard({ distribution, color, caption }: DistributionCardPr
     weekdays.map((weekday) => `${format.weekday(weekday, 'long')} · ${timesOfDay[timeOfDay]}`),
   ).map((name, index) => describeCount(name, counts[index] ?? 0));
   return (
-    <ChartCard title={t`Day and time`} caption={caption} readout={selectedIndex === null ? null : readouts[selectedIndex]}>
+    <ChartCard
+      title={t`Day and time`}
+      caption={caption}
+      readout={selectedIndex === null ? null : readouts[selectedIndex]}
+    >
       <GridChart
         data={data}
         columnLabels={toBandLabels(weekdays.map((weekday) => format.weekday(weekday, 'narrow')))}

@@ -42,7 +42,10 @@ function BarCard({ color, caption, counts, bars, chartName }: BarCardProps): Rea
         labels={bars.map(({ shortName }) => shortName)}
         color={color}
         emphasizedIndex={selectedIndex ?? peakIndex}
-        summary={describeCounts(bars.map(({ name }) => name), counts)}
+        summary={describeCounts(
+          bars.map(({ name }) => name),
+          counts,
+        )}
         onSelect={toggleIndex}
       />
     </ChartCard>

@@ -74,7 +74,9 @@ export function HeatmapCard({ color, typeMonth }: { color: string; typeMonth: Ty
     <ChartCard
       title={title}
       caption={caption}
-      readout={selectedDay && describeCount(format.nearbyDate(selectedDay.date, today), selectedDay.entryCount)}
+      readout={
+        selectedDay && describeCount(format.nearbyDate(selectedDay.date, today), selectedDay.entryCount)
+      }
     >
       <GridChart
         data={data}

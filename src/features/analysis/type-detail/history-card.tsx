@@ -17,7 +17,10 @@ export function HistoryCard({ history }: { history: TypeHistory }): ReactElement
 
   const formatDays = (exactDayCount: number): FigureValue => {
     const dayCount = Math.round(exactDayCount * 10) / 10;
-    return { text: t`${plural(dayCount, { one: '# day', other: '# days' })}`, emphasis: format.number(dayCount) };
+    return {
+      text: t`${plural(dayCount, { one: '# day', other: '# days' })}`,
+      emphasis: format.number(dayCount),
+    };
   };
   const formatDate = (date: LocalDate): FigureValue => ({
     text: format.date(date, getDateParts(date).year === getDateParts(today).year ? 'monthDay' : 'medium'),
@@ -29,7 +32,12 @@ export function HistoryCard({ history }: { history: TypeHistory }): ReactElement
     if (dayCount > 0) notes.push(t`${plural(dayCount, { one: '# day ago', other: '# days ago' })}`);
     if (predictionRange) {
       const dateRange = format.dateRange(predictionRange, 'monthDay');
-      notes.push(t({ message: `Likely ${dateRange}`, comment: 'The dates on which the next entry will probably fall' }));
+      notes.push(
+        t({
+          message: `Likely ${dateRange}`,
+          comment: 'The dates on which the next entry will probably fall',
+        }),
+      );
     }
     return notes;
   };

@@ -36,10 +36,17 @@ export function RangeSection(props: RangeSectionProps): ReactElement {
   const cardProps = { distribution, color: recordType.color, caption: describeRange(rangeKind, month) };
   return (
     <>
-      <SegmentedControl label={t`Date range`} options={options} value={rangeKind} onChange={onChangeRangeKind} />
+      <SegmentedControl
+        label={t`Date range`}
+        options={options}
+        value={rangeKind}
+        onChange={onChangeRangeKind}
+      />
       {entryCount === 0 ? (
         <Card>
-          <EmptyState title={rangeKind === 'month' ? t`No entries in this month` : t`No entries in these 12 months`} />
+          <EmptyState
+            title={rangeKind === 'month' ? t`No entries in this month` : t`No entries in these 12 months`}
+          />
         </Card>
       ) : (
         <>

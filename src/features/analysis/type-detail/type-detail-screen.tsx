@@ -39,7 +39,9 @@ function TypeDetail({ recordType, month }: { recordType: RecordType; month: Year
       {({ history, typeMonth, rangeStatistics }) => {
         if (!history) {
           const openEditor = (): void => navigation.navigate('EntryEditor', { date: today, typeId });
-          return <EmptyState title={t`No entries yet`} action={{ label: t`Add an entry`, onPress: openEditor }} />;
+          return (
+            <EmptyState title={t`No entries yet`} action={{ label: t`Add an entry`, onPress: openEditor }} />
+          );
         }
         const rangeSection = (
           <RangeSection
@@ -80,7 +82,11 @@ interface TypeDetailScreenProps {
   onChangeMonth: (month: YearMonth) => void;
 }
 
-export function TypeDetailScreen({ typeId, month, onChangeMonth }: TypeDetailScreenProps): ReactElement | null {
+export function TypeDetailScreen({
+  typeId,
+  month,
+  onChangeMonth,
+}: TypeDetailScreenProps): ReactElement | null {
   const navigation = useNavigation();
   const recordType = useRecordType(typeId);
   const { width, fontScale } = useWindowDimensions();
@@ -92,7 +98,8 @@ export function TypeDetailScreen({ typeId, month, onChangeMonth }: TypeDetailScr
   if (!recordType) return null;
 
   const titleWidth = recordType.name.length * TITLE_CHARACTER_WIDTH;
-  const isStepperInHeader = (titleWidth + HEADER_CONTROLS_WIDTH) * Math.min(fontScale, COMPACT_FONT_SCALE) <= width;
+  const isStepperInHeader =
+    (titleWidth + HEADER_CONTROLS_WIDTH) * Math.min(fontScale, COMPACT_FONT_SCALE) <= width;
   return (
     <Screen
       title={recordType.name}
@@ -100,7 +107,9 @@ export function TypeDetailScreen({ typeId, month, onChangeMonth }: TypeDetailScr
       titlePrefix={<TypeMarker marker={recordType} size={22} />}
       actions={isStepperInHeader && <MonthStepper value={month} onChange={onChangeMonth} />}
     >
-      {!isStepperInHeader && <MonthStepper value={month} onChange={onChangeMonth} monthStyle="longWithYear" />}
+      {!isStepperInHeader && (
+        <MonthStepper value={month} onChange={onChangeMonth} monthStyle="longWithYear" />
+      )}
       <TypeDetail recordType={recordType} month={month} />
     </Screen>
   );

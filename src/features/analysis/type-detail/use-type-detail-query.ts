@@ -20,9 +20,21 @@ export function useTypeDetailQuery(typeId: string, month: YearMonth, rangeKind: 
   const rangeRequest = { typeId, range: getAnalysisRange(rangeKind, month), today, weekStart };
   const options = { keepsPreviousData: true };
 
-  const history = useServiceQuery(['typeHistory', typeId, today], (context) => loadTypeHistory(context, { typeId, today }), options);
-  const typeMonth = useServiceQuery(['typeMonth', monthRequest], (context) => loadTypeMonth(context, monthRequest), options);
-  const rangeStatistics = useServiceQuery(['rangeStatistics', rangeRequest], (context) => loadRangeStatistics(context, rangeRequest), options);
+  const history = useServiceQuery(
+    ['typeHistory', typeId, today],
+    (context) => loadTypeHistory(context, { typeId, today }),
+    options,
+  );
+  const typeMonth = useServiceQuery(
+    ['typeMonth', monthRequest],
+    (context) => loadTypeMonth(context, monthRequest),
+    options,
+  );
+  const rangeStatistics = useServiceQuery(
+    ['rangeStatistics', rangeRequest],
+    (context) => loadRangeStatistics(context, rangeRequest),
+    options,
+  );
 
   const queries = [history, typeMonth, rangeStatistics];
   return {

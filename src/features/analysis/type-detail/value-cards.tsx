@@ -90,7 +90,10 @@ export function TrendCard(props: ValueCardProps): ReactElement {
       <Chart
         option={option}
         summary={t`Trend for ${dates}: values between ${lowestValue} and ${highestValue}`}
-        labels={tickDates.map((date) => ({ position: toEpochDay(date), text: formatTickDate(format, date, tickUnit) }))}
+        labels={tickDates.map((date) => ({
+          position: toEpochDay(date),
+          text: formatTickDate(format, date, tickUnit),
+        }))}
         plotStyle={PLOT_STYLE}
         onPress={(epochDay) => toggleIndex(findNearestPointIndex(trend.points, epochDay))}
       />
