@@ -42,3 +42,20 @@ export function insertRecordTypes(database: Database, recordTypes: readonly Reco
   }));
   return insertRows(database, 'recordTypes', rows);
 }
+
+export async function updateRecordType(
+  database: Database,
+  typeId: string,
+  changes: Partial<RecordType>,
+): Promise<void> {
+  const nameKey = changes.name === undefined ? undefined : createTypeNameKey(changes.name);
+  await database
+    .updateTable('recordTypes')
+    .set({ ...changes, nameKey })
+    .where('id', '=', typeId)
+    .execute();
+}
+
+export async function deleteRecordTypeRow(database: Database, typeId: string): Promise<void> {
+  await database.deleteFrom('recordTypes').where('id', '=', typeId).execute();
+}
