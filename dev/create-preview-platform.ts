@@ -1,5 +1,7 @@
+import { createBundledHolidaySource } from '@/platform/bundled-holiday-source';
 import type { Clock } from '@/platform/clock';
 import type { Platform } from '@/platform/platform';
+import { getToday } from '@/services/current-time';
 import { FakeAppLifecycle } from '@test/fakes/fake-app-lifecycle';
 import { FakeAppSwitcher } from '@test/fakes/fake-app-switcher';
 import { FakeCalendarReader } from '@test/fakes/fake-calendar-reader';
@@ -8,6 +10,7 @@ import { FakeDeepLinks } from '@test/fakes/fake-deep-links';
 import { FakeDeviceAuthenticator } from '@test/fakes/fake-device-authenticator';
 import { FakeDeviceLocale } from '@test/fakes/fake-device-locale';
 import { FakeHaptics } from '@test/fakes/fake-haptics';
+import { FakeHolidaySource } from '@test/fakes/fake-holiday-source';
 import { FakeNotificationScheduler } from '@test/fakes/fake-notification-scheduler';
 import { FakePrinter } from '@test/fakes/fake-printer';
 import { FakeWidgetHost } from '@test/fakes/fake-widget-host';
@@ -16,6 +19,7 @@ import { ZipJsArchive } from '@test/fakes/zip-js-archive';
 import { BrowserFileSystem } from './browser-file-system';
 import { createBrowserDocumentPicker, createBrowserShareSheet } from './browser-file-transfer';
 import { createBrowserPhotoPicker } from './browser-photo-picker';
+import { createDemoCalendars } from './demo-calendars';
 import { loadPreviewChartView } from './preview-chart-view';
 import { getPreviewPreferences } from './preview-locale';
 import type { PreviewOptions } from './preview-options';
@@ -41,7 +45,7 @@ export async function createPreviewPlatform(options: PreviewOptions): Promise<Pr
   const clock = createClock(options);
   const files = await BrowserFileSystem.open({ isPersistent });
 
-  const calendars = new FakeCalendarReader();
+  const calendars = new FakeCalendarReader(createDemoCalendars(getToday(clock), clock.getTimeZone()));
   calendars.promptAnswer = isDenied('calendar') ? 'denied' : 'granted';
   const notifications = new FakeNotificationScheduler(clock);
   notifications.permission = isDenied('notifications') ? 'denied' : 'granted';
@@ -62,6 +66,9 @@ export async function createPreviewPlatform(options: PreviewOptions): Promise<Pr
     documentPicker: createBrowserDocumentPicker(files),
     files,
     haptics: new FakeHaptics(),
+    holidaySource: options.failures.includes('holidays')
+      ? Object.assign(new FakeHolidaySource(), { shouldFail: true })
+      : createBundledHolidaySource(),
     lifecycle,
     loadChartView: loadPreviewChartView,
     locale: new FakeDeviceLocale(getPreviewPreferences(options.languageTag)),

@@ -2,12 +2,13 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 
-import { App } from '@/app/app';
+import { openRuntime } from '@/app/runtime';
+import { createWidgetTaskHandler } from '@/features/widgets/widget-task-handler';
 
 import { createPreviewPlatform } from './create-preview-platform';
-import { PhoneFrame } from './phone-frame';
 import { getPreviewPreferences } from './preview-locale';
 import { parsePreviewOptions } from './preview-options';
+import { PreviewRoot } from './preview-root';
 import { loadScenario } from './scenarios/load-scenario';
 
 async function startPreview(): Promise<void> {
@@ -17,14 +18,12 @@ async function startPreview(): Promise<void> {
   const switchLanguage = (languageTag: string): void => {
     platform.locale.preferences = getPreviewPreferences(languageTag);
     platform.lifecycle.setState('active');
+    void platform.widgets.broadcastUpdate();
   };
   // Playwright drives the fakes through these.
   Object.assign(window, { platform, switchLanguage });
-  registerRootComponent(() => (
-    <PhoneFrame platform={platform}>
-      <App platform={platform} />
-    </PhoneFrame>
-  ));
+  platform.widgets.registerTaskHandler(createWidgetTaskHandler(platform, () => openRuntime(platform)));
+  registerRootComponent(() => <PreviewRoot platform={platform} initialView={options.view} />);
 }
 
 void startPreview();

@@ -12,6 +12,7 @@ import { FakeDeviceAuthenticator } from './fakes/fake-device-authenticator';
 import { FakeDeviceLocale } from './fakes/fake-device-locale';
 import { FakeDocumentPicker } from './fakes/fake-document-picker';
 import { FakeHaptics } from './fakes/fake-haptics';
+import { FakeHolidaySource } from './fakes/fake-holiday-source';
 import { FakeNotificationScheduler } from './fakes/fake-notification-scheduler';
 import { FakePhotoPicker } from './fakes/fake-photo-picker';
 import { FakePrinter } from './fakes/fake-printer';
@@ -34,6 +35,7 @@ function createDefaultPlatform(clock = new FakeClock(), files = new NodeFileSyst
     documentPicker: new FakeDocumentPicker(files),
     files,
     haptics: new FakeHaptics(),
+    holidaySource: new FakeHolidaySource(),
     lifecycle: new FakeAppLifecycle(),
     loadChartView: loadNativeChartView,
     locale: new FakeDeviceLocale(),

@@ -30,7 +30,7 @@ async function captureVariants(page: Page, name: string, { isLongPage = false } 
     await page.setViewportSize(isTall ? { ...viewport, height: fontScale ? 2600 : 1800 } : viewport);
     await page.emulateMedia({ colorScheme });
     if (languageTag) await switchLanguage(page, languageTag);
-    await page.waitForTimeout(500);
+    await page.waitForTimeout(languageTag ? 1500 : 500);
     const restoreFontScale = fontScale && (await applyFontScale(page, fontScale));
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
     if (restoreFontScale) await restoreFontScale();

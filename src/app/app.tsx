@@ -5,6 +5,8 @@ import { RecoveryScreen } from '@/features/recovery/recovery-screen';
 import type { Localization } from '@/i18n/localization';
 import { LocalizationProvider } from '@/i18n/localization-context';
 import type { Platform } from '@/platform/platform';
+import { cleanUpStorage } from '@/services/clean-up-storage';
+import { runInBackground } from '@/services/run-in-background';
 
 import { AppFrame } from './app-frame';
 import { MainApp } from './main-app';
@@ -26,7 +28,10 @@ function useDeviceLocalization(platform: Platform): Localization | null {
 
 async function launchRuntime(platform: Platform): Promise<LaunchResult> {
   try {
-    return { runtime: await openRuntime(platform) };
+    const runtime = await openRuntime(platform);
+    // It finishes before any screen can create a file. The headless tasks never run it.
+    await runInBackground('clean up storage', () => cleanUpStorage(runtime.context));
+    return { runtime };
   } catch (error) {
     return { error: error as Error };
   }

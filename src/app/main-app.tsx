@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { AppStateContext } from '@/features/shared/app-state';
 import { loadRecordTypes } from '@/services/record-types/load-record-types';
 import { loadSettings } from '@/services/settings/settings';
@@ -47,7 +48,9 @@ export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null 
   return (
     <AppStateContext value={appState}>
       <AppFrame platform={platform} theme={appState.settings.theme}>
-        <RootNavigator />
+        <AppLockGate>
+          <RootNavigator />
+        </AppLockGate>
       </AppFrame>
     </AppStateContext>
   );

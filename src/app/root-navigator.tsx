@@ -3,9 +3,14 @@ import { type ReactElement, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { DaySheetScreen } from '@/features/day-sheet/day-sheet-screen';
+import { TypeEditorScreen } from '@/features/record-types/type-editor-screen';
+import { TypeEntriesScreen } from '@/features/record-types/type-entries-screen';
+import { AboutScreen } from '@/features/settings/about-screen';
+import { LicencesScreen } from '@/features/settings/licences-screen';
 import { useIsRightToLeft } from '@/i18n/localization-context';
 import { createNavigationTheme, useColors } from '@/ui/theme';
 
+import { ExternalRequests } from './external-requests';
 import { HomeScreen } from './home-screen';
 import { RootStack } from './root-stack';
 import { backupRoutes } from './routes/backup';
@@ -35,6 +40,14 @@ export function RootNavigator(): ReactElement {
           component={DaySheetScreen}
           options={{ presentation: 'transparentModal', animation: 'none' }}
         />
+        <RootStack.Screen
+          name="TypeEditor"
+          component={TypeEditorScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
+        <RootStack.Screen name="TypeEntries" component={TypeEntriesScreen} />
+        <RootStack.Screen name="About" component={AboutScreen} />
+        <RootStack.Screen name="Licences" component={LicencesScreen} />
         {editorRoutes}
         {patternsRoutes}
         {widgetsRoutes}
@@ -42,6 +55,7 @@ export function RootNavigator(): ReactElement {
         {csvRoutes}
         {historyRoutes}
       </RootStack.Navigator>
+      <ExternalRequests />
     </NavigationContainer>
   );
 }

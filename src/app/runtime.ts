@@ -1,6 +1,9 @@
+import { refreshWidgets } from '@/features/widgets/refresh-widgets';
 import { loadLocalization, type Localization } from '@/i18n/localization';
 import type { Platform } from '@/platform/platform';
 import { coalesceRuns } from '@/services/coalesce-runs';
+import { syncHolidaysIfStale } from '@/services/holidays/sync-holidays';
+import { reconcileReminders } from '@/services/reminders/reconcile-reminders';
 import { runInBackground } from '@/services/run-in-background';
 import { openServiceContext, type ServiceContext } from '@/services/service-context';
 
@@ -29,7 +32,15 @@ export function getLocalization(platform: Platform): Promise<Localization> {
 async function createRuntime(platform: Platform): Promise<Runtime> {
   const context = await openServiceContext(platform);
   const syncDevice = coalesceRuns(async () => {
-    await runInBackground('load localization', () => getLocalization(platform));
+    await Promise.all([
+      runInBackground('refresh widgets', async () =>
+        refreshWidgets(context, await getLocalization(platform)),
+      ),
+      runInBackground('reconcile reminders', async () =>
+        reconcileReminders(context, (await getLocalization(platform)).i18n),
+      ),
+      runInBackground('sync holidays', () => syncHolidaysIfStale(context)),
+    ]);
   });
   context.writeListeners.add(() => void syncDevice());
   return { context, getLocalization: () => getLocalization(platform), syncDevice };

@@ -10,6 +10,7 @@ import type { DeviceLocale } from './device-locale';
 import type { DocumentPicker } from './document-picker';
 import type { FileSystem } from './file-system';
 import type { Haptics } from './haptics';
+import type { HolidaySource } from './holiday-source';
 import type { NotificationScheduler } from './notification-scheduler';
 import type { PhotoPicker } from './photo-picker';
 import type { Printer } from './printer';
@@ -30,6 +31,7 @@ export interface Platform {
   documentPicker: DocumentPicker;
   files: FileSystem;
   haptics: Haptics;
+  holidaySource: HolidaySource;
   lifecycle: AppLifecycle;
   loadChartView: ChartViewLoader;
   locale: DeviceLocale;

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: SCRIM_COLOR },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  tall: { height: 640 },
+  tall: { height: 700 },
   full: { flexGrow: 1, flexBasis: 0 },
   header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   handle: {

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
@@ -14,6 +14,8 @@ interface ModalSheetProps extends Omit<BottomSheetProps, 'header'> {
 /** A sheet above the current screen, shown for as long as it is mounted. */
 export function ModalSheet({ title, ...props }: ModalSheetProps): ReactElement {
   const { onDismiss } = props;
+  // The portal mounts its content after this effect, so a field in the sheet can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

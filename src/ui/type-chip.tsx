@@ -71,7 +71,7 @@ export function TypeChip({
 
 const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.round, maxWidth: '100%' },
-  marker: { minWidth: 18, marginStart: SPACING.xs },
+  marker: { minWidth: 18, marginStart: 2 },
   text: {
     fontSize: 15,
     fontWeight: '600',
@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
     marginVertical: (MIN_TARGET_SIZE - LINE_HEIGHT) / 2,
     flexShrink: 1,
+    marginStart: SPACING.sm,
+    marginEnd: SPACING.md + 2,
   },
   detail: { fontWeight: '700' },
 });

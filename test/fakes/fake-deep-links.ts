@@ -5,6 +5,10 @@ export class FakeDeepLinks implements DeepLinks {
 
   constructor(public initialUrl: string | null = null) {}
 
+  setInitialUrl(url: string): void {
+    this.initialUrl = url;
+  }
+
   openUrl(url: string): void {
     for (const listener of this.listeners) listener(url);
   }

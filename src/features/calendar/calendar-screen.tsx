@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
@@ -5,9 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { isLocalDate, type LocalDate } from '@/domain/dates/local-date';
 import { getYearMonth, type YearMonth } from '@/domain/dates/year-month';
-import { useRecordTypes, useToday, useWeekStart } from '@/features/shared/app-state';
+import { hasHolidayData } from '@/domain/holidays/holiday';
+import { useRecordTypes, useSettings, useToday, useWeekStart } from '@/features/shared/app-state';
 import type { TabParamList } from '@/features/shared/routes';
+import { layout } from '@/ui/layout';
 import { ScreenFrame } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { WeekdayHeader } from '@/ui/weekday-header';
 
 import { CalendarHeader } from './calendar-header';
@@ -20,6 +24,7 @@ export function CalendarScreen({
   route,
   navigation: tabNavigation,
 }: BottomTabScreenProps<TabParamList, 'Calendar'>): ReactElement {
+  const { t } = useLingui();
   const navigation = useNavigation();
   const recordTypes = useRecordTypes();
   const currentMonth = getYearMonth(useToday());
@@ -31,6 +36,7 @@ export function CalendarScreen({
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
   const yearMonth = chosenMonth ?? currentMonth;
+  const lacksHolidayData = useSettings().holidayCountry !== null && !hasHolidayData(`${yearMonth}-01`);
   const changeMonth = useCallback(
     (month: YearMonth) => setChosenMonth(month === currentMonth ? null : month),
     [currentMonth],
@@ -82,6 +88,13 @@ export function CalendarScreen({
           />
         )}
       />
+      {lacksHolidayData && (
+        <Text
+          variant="caption"
+          tone="secondaryText"
+          style={layout.centerText}
+        >{t`Holidays not updated`}</Text>
+      )}
       <LogTodayBar />
       {isFilterOpen && (
         <TypeFilterSheet

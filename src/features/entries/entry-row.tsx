@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Entry, isPeriod } from '@/domain/entries/entry';
+import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
 import { useRecordType } from '@/features/shared/app-state';
 import { useFormat } from '@/i18n/localization-context';
 import { layout } from '@/ui/layout';
@@ -21,6 +23,7 @@ interface EntryRowProps {
 
 /** Opens the entry in the editor. */
 export function EntryRow({ entry, memo = entry.memo, trailing }: EntryRowProps): ReactElement | null {
+  const { t } = useLingui();
   const format = useFormat();
   const navigation = useNavigation();
   const recordType = useRecordType(entry.typeId);
@@ -36,7 +39,9 @@ export function EntryRow({ entry, memo = entry.memo, trailing }: EntryRowProps):
   return (
     <View style={layout.row}>
       <Touchable
-        aria-label={[recordType.name, quantity, schedule, entry.memo].filter(Boolean).join(', ')}
+        aria-label={[recordType.name, quantity, schedule, entry.memo, entry.photoPath && t`Photo`]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
         style={[entryRowStyles.row, layout.fill]}
       >
@@ -65,6 +70,7 @@ export function EntryRow({ entry, memo = entry.memo, trailing }: EntryRowProps):
             ) : null}
           </Text>
         )}
+        {entry.photoPath && <PhotoThumbnail photoPath={entry.photoPath} size={44} />}
       </Touchable>
       {trailing}
     </View>

@@ -1,6 +1,7 @@
 import { listEntriesInRange } from '@/database/entry-repository';
 import { listHolidaysInRange } from '@/database/holiday-repository';
 import { listRecordTypes } from '@/database/record-type-repository';
+import { getSettings } from '@/database/settings-repository';
 import { layoutMonth, type MonthLayout } from '@/domain/calendar/month-layout';
 import type { LocalEvent } from '@/domain/calendar-import/imported-event';
 import type { DateRange, LocalDate, WeekStart } from '@/domain/dates/local-date';
@@ -8,6 +9,7 @@ import { getMonthRange, type YearMonth } from '@/domain/dates/year-month';
 import type { Entry } from '@/domain/entries/entry';
 import type { Holiday } from '@/domain/holidays/holiday';
 import { loadLocalEvents } from '@/services/calendar-import/load-local-events';
+import { loadExpectedDates } from '@/services/cycles/load-expected-dates';
 import type { ServiceContext } from '@/services/service-context';
 
 export interface CalendarContent {
@@ -42,8 +44,10 @@ export async function loadMonth(
 ): Promise<MonthLayout> {
   const content = await loadCalendarContent(context, getMonthRange(yearMonth));
   const recordTypes = await listRecordTypes(context.database);
+  const { showExpectedDates } = await getSettings(context.database);
+  const expectedDates = showExpectedDates ? await loadExpectedDates(context) : [];
   const filteredContent = typeIds
     ? { ...content, recordTypes: recordTypes.filter(({ id }) => typeIds.includes(id)), events: [] }
     : { ...content, recordTypes };
-  return layoutMonth(yearMonth, weekStart, filteredContent);
+  return layoutMonth(yearMonth, weekStart, { ...filteredContent, expectedDates });
 }
