@@ -1,3 +1,16 @@
 import { RootStack } from '@/app/root-stack';
+import { PatternDaysScreen } from '@/features/patterns/pattern-days-screen';
 
-export const patternsRoutes = <RootStack.Group>{null}</RootStack.Group>;
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      PatternDays: { sourceTypeId: string; targetTypeId: string };
+    }
+  }
+}
+
+export const patternsRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="PatternDays" component={PatternDaysScreen} />
+  </RootStack.Group>
+);
