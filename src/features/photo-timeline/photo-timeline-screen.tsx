@@ -67,7 +67,7 @@ export function PhotoTimelineScreen({ navigation, route }: RootScreenProps<'Phot
           <EmptyState
             title={t`Add photos to entries to see changes over time`}
             action={{
-              label: t`Add entry`,
+              label: t`Add an entry`,
               onPress: () => navigation.navigate('EntryEditor', { date: today, typeId }),
             }}
           />

@@ -18,7 +18,7 @@ function createReportLabels({ i18n, format }: Localization): ReportLabels {
     minimum: i18n._(msg`Minimum`),
     maximum: i18n._(msg`Maximum`),
     sum: i18n._(msg`Sum`),
-    dayOfWeek: i18n._(msg`Day of the week`),
+    dayOfWeek: i18n._(msg`Day of week`),
     timeOfDay: i18n._(msg`Time of day`),
     noEntries: i18n._(msg`No entries on these dates`),
     missingPhoto: i18n._(msg`Photo not found`),

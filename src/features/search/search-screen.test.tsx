@@ -68,7 +68,9 @@ it('updates the results after a write', async () => {
   await enterText('Search entries', 'walk');
   await screen.findByText('2 entries');
 
-  await commitWrite(context, (transaction) => transaction.deleteFrom('entries').where('id', '=', entries[0].id).execute());
+  await commitWrite(context, (transaction) =>
+    transaction.deleteFrom('entries').where('id', '=', entries[0].id).execute(),
+  );
 
   expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });
@@ -83,11 +85,13 @@ it('renders only the first rows of many results', async () => {
 });
 
 it('searches again on Retry after a failed read', async () => {
-  const { database } = await openSearch([buildEntry(walk, '2027-01-05')]);
-  await database.schema.alterTable('entries').renameTo('unavailableEntries').execute();
+  const { platform } = await openSearch([buildEntry(walk, '2027-01-05')]);
+  platform.sqlite.beforeStatement = (sql) => {
+    if (sql.includes('instr(')) throw new Error('disk I/O error');
+  };
   await enterText('Search entries', 'walk');
   await screen.findByText("This couldn't be loaded");
-  await database.schema.alterTable('unavailableEntries').renameTo('entries').execute();
+  platform.sqlite.beforeStatement = () => undefined;
 
   await press('Retry');
 

@@ -2,10 +2,7 @@ import { findPeakIndex, TIMES_OF_DAY } from '@/domain/analysis/distribution';
 import { buildBarChartOption } from '@/domain/charts/bar-chart';
 import type { ChartOption, ChartSize, ChartTheme } from '@/domain/charts/chart-option';
 import { buildTrendChartOption } from '@/domain/charts/trend-chart';
-import type { LocalDate } from '@/domain/dates/local-date';
-import { getYearMonth } from '@/domain/dates/year-month';
-import type { BucketUnit } from '@/domain/report/entry-frequency';
-import type { Formatters } from '@/i18n/formatters';
+import { formatTickDate } from '@/i18n/format-tick-date';
 import { renderChartSvg } from '@/services/analysis/render-chart-svg';
 import type { TypeSummary } from '@/services/report/load-report';
 import { LIGHT_COLORS } from '@/ui/tokens';
@@ -30,11 +27,6 @@ function createChartTheme({ format, isRightToLeft }: DocumentContext): ChartThem
   };
 }
 
-function formatAxisDate(date: LocalDate, unit: BucketUnit, format: Formatters): string {
-  if (unit === 'year') return date.slice(0, 4);
-  return unit === 'month' ? format.month(getYearMonth(date), 'shortWithYear') : format.date(date, 'monthDay');
-}
-
 function renderFigure(title: string, option: ChartOption, size: ChartSize): Html {
   // The SVG holds only dates, numbers and translated labels, and echarts escapes them.
   return html`<figure>
@@ -57,7 +49,7 @@ export function renderTimelineChart(summary: TypeSummary, context: DocumentConte
         color,
         today: report.today,
         selectedIndex: null,
-        formatTick: (date, unit) => formatAxisDate(date, unit, format),
+        formatTick: (date, unit) => formatTickDate(format, date, unit),
       },
       theme,
     );
@@ -67,7 +59,7 @@ export function renderTimelineChart(summary: TypeSummary, context: DocumentConte
   const { unit, ranges } = report.buckets;
   const labelInterval = Math.ceil(ranges.length / MAX_BUCKET_LABEL_COUNT);
   const bucketLabels = ranges.map(({ startDate }, index) =>
-    index % labelInterval === 0 ? formatAxisDate(startDate, unit, format) : '',
+    index % labelInterval === 0 ? formatTickDate(format, startDate, unit === 'week' ? 'day' : unit) : '',
   );
   const option = buildBarChartOption(
     { labels: bucketLabels, counts: summary.bucketCounts, color, emphasizedIndex: null },

@@ -1,4 +1,6 @@
+import { getAverageDecimals } from '@/domain/analysis/average-decimals';
 import { countDaysInRange } from '@/domain/dates/local-date';
+import type { ValueStatistics } from '@/services/analysis/load-range-statistics';
 import type { TypeSummary } from '@/services/report/load-report';
 
 import type { DocumentContext } from './document-context';
@@ -17,18 +19,29 @@ function renderStatistic(label: string, value: string): Html {
   </div>`;
 }
 
-function renderStatistics(summary: TypeSummary, { report, format, labels }: DocumentContext): Html[] {
+function renderValueStatistics(
+  values: ValueStatistics,
+  unit: string | null,
+  { format, labels }: DocumentContext,
+): Html[] {
+  const { latest, average, minimum, maximum, sum } = values;
+  const roundedAverage = Number(average.toFixed(getAverageDecimals([minimum, maximum, sum])));
+  const renderValue = (label: string, value: number): Html =>
+    renderStatistic(label, format.quantity(value, unit));
+  return [
+    ...(latest ? [renderValue(labels.latest, latest.value)] : []),
+    renderValue(labels.average, roundedAverage),
+    renderValue(labels.minimum, minimum),
+    renderValue(labels.maximum, maximum),
+    renderValue(labels.sum, sum),
+  ];
+}
+
+function renderStatistics(summary: TypeSummary, context: DocumentContext): Html[] {
+  const { report, format, labels } = context;
   const { recordType, entryCount, values, coveredDayCount, longestStreakDays, averageIntervalDays } = summary;
   const statistics = [renderStatistic(labels.entries, format.number(entryCount))];
-  if (values) {
-    const renderValue = (name: 'latest' | 'average' | 'minimum' | 'maximum' | 'sum', value: number): Html =>
-      renderStatistic(labels[name], format.quantity(value, recordType.unit));
-    if (values.latest) statistics.push(renderValue('latest', values.latest.value));
-    return [
-      ...statistics,
-      ...(['average', 'minimum', 'maximum', 'sum'] as const).map((name) => renderValue(name, values[name])),
-    ];
-  }
+  if (values) return [...statistics, ...renderValueStatistics(values, recordType.unit, context)];
 
   statistics.push(
     renderStatistic(
