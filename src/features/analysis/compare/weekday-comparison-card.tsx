@@ -41,17 +41,23 @@ export function WeekdayComparisonCard({ sides, caption }: WeekdayComparisonCardP
       readout={selectedIndex === null ? null : describeWeekday(selectedIndex)}
     >
       <View style={styles.sides}>
-        {sides.map(({ name, color, distribution: { weekdayCounts } }) => (
+        {sides.map(({ name, color, entryCount, distribution: { weekdayCounts } }) => (
           <View key={name} style={styles.side}>
-            <BarChart
-              counts={weekdayCounts}
-              labels={weekdays.map((weekday) => format.weekday(weekday, 'narrow'))}
-              color={color}
-              emphasizedIndex={selectedIndex ?? findPeakIndex(weekdayCounts)}
-              maxCount={maxCount}
-              summary={`${name}, ${describeCounts(weekdayNames, weekdayCounts)}`}
-              onSelect={toggleIndex}
-            />
+            {entryCount === 0 ? (
+              <View style={[layout.fill, layout.center]}>
+                <Text variant="caption" tone="secondaryText" style={layout.centerText}>{t`No entries`}</Text>
+              </View>
+            ) : (
+              <BarChart
+                counts={weekdayCounts}
+                labels={weekdays.map((weekday) => format.weekday(weekday, 'narrow'))}
+                color={color}
+                emphasizedIndex={selectedIndex ?? findPeakIndex(weekdayCounts)}
+                maxCount={maxCount}
+                summary={`${name}, ${describeCounts(weekdayNames, weekdayCounts)}`}
+                onSelect={toggleIndex}
+              />
+            )}
             <Text variant="label" style={layout.centerText}>
               {name}
             </Text>

@@ -32,13 +32,13 @@ function Totals({
   return (
     <View style={styles.totals}>
       <Card style={styles.total}>
-        <View accessible>
+        <View accessible aria-label={`${t`Entries`}, ${format.number(entryCount)}`}>
           <Text variant="caption" tone="secondaryText">{t`Entries`}</Text>
           <Text variant="heading">{format.number(entryCount)}</Text>
         </View>
       </Card>
       <Card style={styles.total}>
-        <View accessible>
+        <View accessible aria-label={`${t`Most logged`}, ${mostLoggedType.name}`}>
           <Text variant="caption" tone="secondaryText">{t`Most logged`}</Text>
           <View style={layout.row}>
             <TypeMarker marker={mostLoggedType} />

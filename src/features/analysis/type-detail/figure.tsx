@@ -61,7 +61,7 @@ export function FigureCard({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', columnGap: 0, rowGap: SPACING.lg },
-  figure: { minWidth: '33.3%', flexShrink: 1, paddingEnd: SPACING.sm, gap: 2 },
+  figure: { minWidth: '33.3%', flexShrink: 1, paddingEnd: SPACING.sm + 2, gap: 2 },
   emphasis: { fontSize: FONT_SIZE.heading, fontWeight: '700' },
   largeEmphasis: { fontSize: 36 },
 });

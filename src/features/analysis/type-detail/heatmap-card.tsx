@@ -105,7 +105,12 @@ export function HeatmapCard({ color, typeMonth }: { color: string; typeMonth: Ty
 
 const styles = StyleSheet.create({
   // The footer is as tall as its link, which reaches into the card's spacing, so a selection moves nothing.
-  footer: { minHeight: MIN_TARGET_SIZE, marginVertical: -SPACING.md, justifyContent: 'space-between' },
+  footer: {
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -SPACING.md,
+    justifyContent: 'space-between',
+    alignContent: 'center',
+  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   link: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },

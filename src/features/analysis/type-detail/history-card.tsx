@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { countDaysBetween, getDateParts, type LocalDate } from '@/domain/dates/local-date';
 import { useToday } from '@/features/shared/app-state';
+import type { DateStyle } from '@/i18n/formatters';
 import { useFormat } from '@/i18n/localization-context';
 import type { TypeHistory } from '@/services/analysis/load-type-history';
 
@@ -22,8 +23,10 @@ export function HistoryCard({ history }: { history: TypeHistory }): ReactElement
       emphasis: format.number(dayCount),
     };
   };
+  const getDateStyle = (date: LocalDate): DateStyle =>
+    getDateParts(date).year === getDateParts(today).year ? 'monthDay' : 'medium';
   const formatDate = (date: LocalDate): FigureValue => ({
-    text: format.date(date, getDateParts(date).year === getDateParts(today).year ? 'monthDay' : 'medium'),
+    text: format.date(date, getDateStyle(date)),
     emphasis: format.date(date, 'monthDay'),
   });
   const listExpectedDateNotes = (): string[] => {
@@ -31,7 +34,7 @@ export function HistoryCard({ history }: { history: TypeHistory }): ReactElement
     const dayCount = intervals ? countDaysBetween(intervals.nextExpectedDate, today) : 0;
     if (dayCount > 0) notes.push(t`${plural(dayCount, { one: '# day ago', other: '# days ago' })}`);
     if (predictionRange) {
-      const dateRange = format.dateRange(predictionRange, 'monthDay');
+      const dateRange = format.dateRange(predictionRange, getDateStyle(predictionRange.endDate));
       notes.push(
         t({
           message: `Likely ${dateRange}`,

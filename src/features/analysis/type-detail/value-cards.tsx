@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useMemo } from 'react';
 
 import { getAverageDecimals } from '@/domain/analysis/average-decimals';
-import { findNearestPointIndex, type TrendPoint } from '@/domain/analysis/trend';
+import { findNearestPointIndex } from '@/domain/analysis/trend';
 import { calculateDateAxis } from '@/domain/charts/date-axis';
 import { buildTrendChartOption } from '@/domain/charts/trend-chart';
 import { toEpochDay } from '@/domain/dates/local-date';
@@ -59,12 +59,6 @@ export function TrendCard(props: ValueCardProps): ReactElement {
   );
   const { tickDates, tickUnit } = calculateDateAxis(trend.entryRange, today);
 
-  const renderPoint = ({ entryCount, average, ...range }: TrendPoint): ReactElement => {
-    const dates = format.dateRange(range, 'medium');
-    if (entryCount === 1) return <Figure isLarge label={dates} value={formatValue(average)} />;
-    const label = t`${dates} · ${plural(entryCount, { one: 'average of #', other: 'average of #' })}`;
-    return <Figure isLarge label={label} value={formatAverage(average)} />;
-  };
   const resolutionNotes = {
     day: trend.points.some(({ entryCount }) => entryCount > 1) ? t`Daily average` : null,
     week: t`Weekly average`,
@@ -72,6 +66,7 @@ export function TrendCard(props: ValueCardProps): ReactElement {
     year: t`Yearly average`,
   };
   const resolutionNote = resolutionNotes[trend.resolution];
+  const entryCount = selectedPoint?.entryCount ?? 0;
   const dates = format.dateRange(trend.entryRange, 'medium');
   const lowestValue = formatValue(minimum).text;
   const highestValue = formatValue(maximum).text;
@@ -79,7 +74,11 @@ export function TrendCard(props: ValueCardProps): ReactElement {
   return (
     <Card>
       {selectedPoint ? (
-        renderPoint(selectedPoint)
+        <Figure
+          isLarge
+          label={format.dateRange(selectedPoint, 'medium')}
+          value={entryCount > 1 ? formatAverage(selectedPoint.average) : formatValue(selectedPoint.average)}
+        />
       ) : (
         <Figure
           isLarge
@@ -99,7 +98,9 @@ export function TrendCard(props: ValueCardProps): ReactElement {
       />
       {resolutionNote && (
         <Text variant="caption" tone="secondaryText">
-          {resolutionNote}
+          {entryCount > 1
+            ? t`${plural(entryCount, { one: 'Average of # entry', other: 'Average of # entries' })}`
+            : resolutionNote}
         </Text>
       )}
     </Card>
