@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import type { YearMonth } from '@/domain/dates/year-month';
+import { PatternsView } from '@/features/patterns/patterns-view';
 import { MonthStepper } from '@/ui/pickers/month-stepper';
 import { Screen } from '@/ui/screen';
 import { type Option, SegmentedControl } from '@/ui/segmented-control';
@@ -36,6 +37,7 @@ export function OverviewScreen({ month, onChangeMonth, onOpenType }: OverviewScr
       {segment === 'compare' && (
         <CompareView month={month} typeIds={comparedTypeIds} onChangeTypeIds={setComparedTypeIds} />
       )}
+      {segment === 'patterns' && <PatternsView />}
     </Screen>
   );
 }

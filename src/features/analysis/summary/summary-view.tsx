@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthRange, getYearMonth, type YearMonth } from '@/domain/dates/year-month';
 import type { RecordType } from '@/domain/record-types/record-type';
 import { CardPlaceholders } from '@/features/analysis/card-placeholders';
+import { ComingUpCard } from '@/features/coming-up/coming-up-card';
 import { useRecordTypes, useToday } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
 import { useServiceQuery } from '@/features/shared/use-service-query';
@@ -95,6 +96,7 @@ export function SummaryView({ month, onOpenType }: SummaryViewProps): ReactEleme
               ))}
             </Card>
           )}
+          <ComingUpCard />
         </>
       )}
     </QueryView>

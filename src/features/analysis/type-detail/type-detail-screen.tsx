@@ -7,6 +7,7 @@ import type { RangeKind } from '@/domain/analysis/analysis-range';
 import type { YearMonth } from '@/domain/dates/year-month';
 import type { RecordType } from '@/domain/record-types/record-type';
 import { CardPlaceholders } from '@/features/analysis/card-placeholders';
+import { GoalCard } from '@/features/goals/goal-card';
 import { useRecordType, useToday } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
 import { RowGroup } from '@/ui/card';
@@ -55,6 +56,7 @@ function TypeDetail({ recordType, month }: { recordType: RecordType; month: Year
         return (
           <>
             <InsightCard color={recordType.color} typeMonth={typeMonth} />
+            <GoalCard recordType={recordType} />
             {recordType.kind === 'number' && rangeSection}
             <HistoryCard history={history} />
             <HeatmapCard color={recordType.color} typeMonth={typeMonth} />
