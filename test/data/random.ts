@@ -20,3 +20,8 @@ export function drawInteger(random: Random, minimum: number, maximum: number): n
 export function drawItem<Item>(random: Random, items: readonly Item[]): Item {
   return items[drawInteger(random, 0, items.length - 1)] as Item;
 }
+
+/** A standard normal value, by the Box–Muller transform. */
+export function drawNormal(random: Random): number {
+  return Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+}

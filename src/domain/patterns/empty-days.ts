@@ -65,7 +65,7 @@ function countDays(
  * Capture–recapture: skipped days make the `tested` types and the other types occur together. The inverse of their
  * Mantel–Haenszel odds ratio, by weekday and quarter, is the share of empty days on which nothing happened.
  */
-export function estimateEmptyDayWeight(tested: readonly Variable[], timeline: Timeline): EmptyDayWeight {
+function estimateEmptyDayWeight(tested: readonly Variable[], timeline: Timeline): EmptyDayWeight {
   const strata = countDays(
     tested,
     timeline,

@@ -13,7 +13,7 @@ import {
   type Pattern,
   type PatternReport,
 } from './pattern';
-import { addResiduals, type Candidate, type ScreenedVariable, screenPair } from './screening';
+import { addResiduals, type Candidate, listScreeningWeights, type ScreenedVariable, screenPair } from './screening';
 import { createTimeline, createVariable, type Timeline } from './timeline';
 
 export type { DailySeries, Pattern } from './pattern';
@@ -91,6 +91,7 @@ export function* searchPatterns(
   today: LocalDate,
 ): Generator<void, PatternReport> {
   const timeline = createTimeline(series, today);
+  const screeningWeights = listScreeningWeights(timeline);
   const variables: ScreenedVariable[] = [];
   const sparseTypes: PatternReport['sparseTypes'] = [];
   const candidatesByPair: Candidate[][] = [];
@@ -102,7 +103,7 @@ export function* searchPatterns(
       sparseTypes.push({ typeId, loggedDayCount });
       continue;
     }
-    const screened = addResiduals(variable, timeline);
+    const screened = addResiduals(variable, screeningWeights);
     for (const other of variables) {
       yield;
       const candidates = screenPair(other, screened);

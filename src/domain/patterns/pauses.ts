@@ -34,7 +34,9 @@ function estimateMaxGapLength(lengths: readonly number[]): number {
  */
 export function markTrackedDays(isLogged: readonly boolean[], minPauseDays: number): boolean[] {
   const gaps = listGaps(isLogged);
-  const maxLength = estimateMaxGapLength(gaps.filter((gap) => gap.startIndex > 0).map((gap) => gap.length));
+  const lengths = gaps.filter((gap) => gap.startIndex > 0).map((gap) => gap.length);
+  // The longest gap is left out, or a single pause would be measured against itself.
+  const maxLength = estimateMaxGapLength(lengths.sort((a, b) => a - b).slice(0, -1));
   const isTracked = isLogged.map(() => true);
   for (const { startIndex, length } of gaps) {
     const isPause = length >= minPauseDays && length > maxLength;

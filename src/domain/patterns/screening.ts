@@ -1,12 +1,15 @@
 // The full test fits three models per hypothesis. Screening fits two per type, and discards the hypotheses
 // whose residuals are far from correlated, which is nearly all of them.
+import { calculateMedian } from '@/domain/analysis/descriptive-statistics';
+
 import { listBaselineObservations, listCalendarObservations, listResiduals } from './baseline-model';
-import { estimateEmptyDayWeight, listDayWeights } from './empty-days';
+import { listDayWeights } from './empty-days';
 import type { Hypothesis } from './hypothesis';
 import type { LagDays } from './pattern';
 import type { Timeline, Variable } from './timeline';
 
 const MIN_SHARED_DAY_COUNT = 50;
+const DENSE_TYPE_COUNT = 3;
 
 export interface ScreenedVariable extends Variable {
   calendarResiduals: number[];
@@ -18,8 +21,13 @@ export interface Candidate extends Hypothesis {
   screeningScore: number;
 }
 
-export function addResiduals(variable: Variable, timeline: Timeline): ScreenedVariable {
-  const dayWeights = listDayWeights(timeline, estimateEmptyDayWeight([variable], timeline).maximum);
+/** Where most days have several types, an empty day was almost surely skipped. Otherwise it counts in full. */
+export function listScreeningWeights(timeline: Timeline): number[] {
+  const typeCount = calculateMedian(timeline.loggedTypeCounts.filter((count) => count > 0));
+  return listDayWeights(timeline, typeCount >= DENSE_TYPE_COUNT ? 0 : 1);
+}
+
+export function addResiduals(variable: Variable, dayWeights: readonly number[]): ScreenedVariable {
   return {
     ...variable,
     calendarResiduals: listResiduals(listCalendarObservations(variable, dayWeights)),
