@@ -24,6 +24,7 @@ import { loadPreviewChartView } from './preview-chart-view';
 import { getPreviewPreferences } from './preview-locale';
 import type { PreviewOptions } from './preview-options';
 import { PreviewSqliteStorage } from './preview-sqlite';
+import { addPrintDialog } from './browser-print-dialog';
 
 export interface PreviewPlatform extends Platform {
   deepLinks: FakeDeepLinks;
@@ -75,7 +76,7 @@ export async function createPreviewPlatform(options: PreviewOptions): Promise<Pr
     notifications,
     photoPicker: createBrowserPhotoPicker(files, { isCameraDenied: isDenied('camera') }),
     printer: new FakePrinter(files),
-    shareSheet: createBrowserShareSheet(files),
+    shareSheet: addPrintDialog(createBrowserShareSheet(files), files),
     sqlite: new PreviewSqliteStorage(isPersistent),
     widgets: new FakeWidgetHost(),
   };

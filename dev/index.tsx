@@ -15,10 +15,15 @@ async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   const platform = await createPreviewPlatform(options);
   await Promise.all([loadScenario(platform, options), loadAsync({ MaterialDesignIcons: iconFont })]);
+  // With no App mounted, nothing else loads holidays or redraws the widgets.
+  const syncWidgetView = async (): Promise<void> => {
+    if (options.view === 'widgets') await (await openRuntime(platform)).syncDevice();
+  };
+  await syncWidgetView();
   const switchLanguage = (languageTag: string): void => {
     platform.locale.preferences = getPreviewPreferences(languageTag);
     platform.lifecycle.setState('active');
-    void platform.widgets.broadcastUpdate();
+    void syncWidgetView();
   };
   // Playwright drives the fakes through these.
   Object.assign(window, { platform, switchLanguage });

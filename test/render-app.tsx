@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/app';
@@ -39,4 +39,18 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 /** Waits for the field with this label and replaces its text. */
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Two taps with no render between them. */
+export async function pressTwice(element): Promise<void> {
+  const event = {
+    currentTarget: element,
+    target: element,
+    nativeEvent: {},
+    stopPropagation: () => undefined,
+  };
+  await act(async () => {
+    element.props.onClick(event);
+    element.props.onClick(event);
+  });
 }

@@ -43,7 +43,6 @@ export function App({ platform }: { platform: Platform }): ReactElement | null {
   const [launchResult, setLaunchResult] = useState<LaunchResult | null>(null);
   const localization = useDeviceLocalization(platform);
   useEffect(() => void launchRuntime(platform).then(setLaunchResult), [platform]);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   if (!localization || !launchResult) return null;
   return (

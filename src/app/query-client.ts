@@ -3,8 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Data is local, and changes only through commitWrite.
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      // Data is local, and changes only through commitWrite. Each write also removes the unused queries.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

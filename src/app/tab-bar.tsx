@@ -26,6 +26,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
+        const title = descriptors[route.key]?.options.title;
         const selectTab = (): void => {
           // A nested stack returns to its first screen on this event.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -35,6 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           <Touchable
             key={route.key}
             role="tab"
+            aria-label={title}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}
@@ -54,7 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               maxFontSizeMultiplier={1}
               style={isSelected && styles.selectedLabel}
             >
-              {descriptors[route.key]?.options.title}
+              {title}
             </Text>
           </Touchable>
         );

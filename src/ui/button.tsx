@@ -30,6 +30,7 @@ export function Button({
   icon,
   disabled,
   isLoading,
+  accessibilityLabel,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -39,6 +40,7 @@ export function Button({
     <Touchable
       {...props}
       disabled={disabled || isLoading}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       style={[
         styles.button,

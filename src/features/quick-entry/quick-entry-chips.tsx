@@ -8,28 +8,32 @@ import { useDayQuery } from '@/features/day-sheet/use-day-query';
 import { useRecordTypes } from '@/features/shared/app-state';
 import { useFormat } from '@/i18n/localization-context';
 import { TypeChip } from '@/ui/type-chip';
+import { useGoalLabels } from '@/features/goals/use-goal-labels';
 
 interface QuickEntryChipProps {
   recordType: RecordType;
-  isLogged: boolean;
-  detail: string;
+  /** What is logged, such as "×2" or "65 kg". */
+  loggedText: string;
+  goalText?: string;
+  goalLabel?: string;
   onPress: (recordType: RecordType) => void;
 }
 
 const QuickEntryChip = memo(function QuickEntryChip({
   recordType,
-  isLogged,
-  detail,
+  loggedText,
+  goalText,
+  goalLabel,
   onPress,
 }: QuickEntryChipProps): ReactElement {
   const { t } = useLingui();
   const typeName = recordType.name;
-  const label = [t`Log ${typeName}`, detail].filter(Boolean).join(', ');
+  const label = [t`Log ${typeName}`, loggedText, goalLabel].filter(Boolean).join(', ');
   return (
     <TypeChip
       recordType={recordType}
-      isFilled={isLogged}
-      detail={detail}
+      isFilled={loggedText !== ''}
+      detail={[loggedText, goalText].filter(Boolean).join(' · ')}
       accessibilityLabel={label}
       onPress={() => onPress(recordType)}
     />
@@ -45,6 +49,7 @@ export function QuickEntryChips({
   onPress: (recordType: RecordType) => void;
 }): ReactElement[] {
   const format = useFormat();
+  const goalLabels = useGoalLabels(date);
   const dayEntries = useDayQuery(date).data?.entries ?? [];
   const entriesByTypeId = groupBy(
     dayEntries.filter((entry) => entry.startDate === date),
@@ -57,13 +62,14 @@ export function QuickEntryChips({
       const entries = entriesByTypeId.get(recordType.id) ?? [];
       const latestValue = entries.at(-1)?.value ?? null;
       const countLabel = entries.length > 0 ? `×${entries.length}` : '';
-      const detail = latestValue === null ? countLabel : format.quantity(latestValue, recordType.unit);
+      const loggedText = latestValue === null ? countLabel : format.quantity(latestValue, recordType.unit);
       return (
         <QuickEntryChip
           key={recordType.id}
           recordType={recordType}
-          isLogged={entries.length > 0}
-          detail={detail}
+          loggedText={loggedText}
+          goalText={goalLabels.get(recordType.id)?.text}
+          goalLabel={goalLabels.get(recordType.id)?.accessibilityLabel}
           onPress={onPress}
         />
       );

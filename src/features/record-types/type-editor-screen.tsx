@@ -27,6 +27,7 @@ import { DeleteTypeButton } from './delete-type-button';
 import { StarterSuggestions } from './starter-suggestions';
 import { TypeFields } from './type-fields';
 import { TypePreview } from './type-preview';
+import { GoalFields } from '@/features/goals/goal-fields';
 
 interface TypeFormProps {
   /** Undefined for a new type. */
@@ -105,6 +106,13 @@ function TypeForm({ storedType, goal = null, entryCount = 0 }: TypeFormProps): R
         errors={visibleErrors}
         isKindLocked={entryCount > 0}
         onChange={(changes) => setForm({ ...form, draft: { ...draft, ...changes } })}
+      />
+      <GoalFields
+        draft={goalDraft}
+        kind={draft.kind}
+        unit={draft.unit.trim() || null}
+        error={hasTriedToSave && !goalResult.ok ? goalResult.reason : null}
+        onChange={(newGoalDraft) => setForm({ ...form, goalDraft: newGoalDraft })}
       />
       {storedType && (
         <>
