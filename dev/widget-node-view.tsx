@@ -65,6 +65,10 @@ function createTextStyle({ color, fontSize = 12, fontWeight, textAlign }: NodePr
   };
 }
 
+function hasClickAction(node: WidgetNode): boolean {
+  return node.props.clickAction !== undefined || node.children.some(hasClickAction);
+}
+
 interface WidgetNodeViewProps {
   node: WidgetNode;
   isOverlapping?: boolean;
@@ -95,6 +99,8 @@ export function WidgetNodeView({ node, isOverlapping, onClick }: WidgetNodeViewP
   if (props.clickAction === undefined) return <View style={style}>{children}</View>;
   return (
     <Pressable
+      // A role on a node with clickable descendants would nest HTML buttons.
+      role={node.children.some(hasClickAction) ? undefined : 'button'}
       aria-label={props.accessibilityLabel}
       onPress={() => onClick(node)}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}

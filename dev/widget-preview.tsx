@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 
 import type { WidgetInstance, WidgetName } from '@/platform/widget-host';
@@ -16,6 +16,24 @@ const PREVIEW_WIDGETS: [WidgetName, WidgetSize][] = [
   ['TodayWidget', { width: 344, height: 204, fontScale: 2 }],
 ];
 const WALLPAPER_COLORS = { light: '#6485A0', dark: '#26384A' };
+
+interface PreviewWidgetProps {
+  widget: WidgetInstance;
+  tree: WidgetNode | undefined;
+  onClick: (widget: WidgetInstance, node: WidgetNode) => void;
+}
+
+const PreviewWidget = memo(function PreviewWidget({
+  widget,
+  tree,
+  onClick,
+}: PreviewWidgetProps): ReactElement {
+  return (
+    <View style={{ width: widget.width, height: widget.height }}>
+      {tree && <WidgetNodeView node={tree} onClick={(node) => onClick(widget, node)} />}
+    </View>
+  );
+});
 
 interface WidgetPreviewProps {
   /** Its task handler must be registered. */
@@ -38,32 +56,33 @@ export function WidgetPreview({ host, onOpenUri }: WidgetPreviewProps): ReactEle
     };
   }, [host]);
 
-  const handleClick = (widget: WidgetInstance, node: WidgetNode): void => {
-    if (node.props.clickAction === 'OPEN_URI') onOpenUri(String(node.props.clickActionData?.uri));
-    else void host.clickNode(widget, node);
-  };
+  const handleClick = useCallback(
+    (widget: WidgetInstance, node: WidgetNode): void => {
+      if (node.props.clickAction === 'OPEN_URI') onOpenUri(String(node.props.clickActionData?.uri));
+      else void host.clickNode(widget, node);
+    },
+    [host, onOpenUri],
+  );
 
+  // The native renderer lays out from left to right in every language.
   return (
-    <ScrollView
-      style={{ backgroundColor: WALLPAPER_COLORS[theme] }}
-      contentContainerStyle={styles.homeScreen}
-    >
-      {widgets.map((widget) => {
-        const tree = host.treesByWidgetId.get(widget.id)?.[theme];
-        return (
-          <View key={widget.id} testID={widget.name} style={{ width: widget.width, height: widget.height }}>
-            {tree && <WidgetNodeView node={tree} onClick={(node) => handleClick(widget, node)} />}
-          </View>
-        );
-      })}
+    <ScrollView style={{ backgroundColor: WALLPAPER_COLORS[theme] }}>
+      <View {...{ dir: 'ltr' }} style={styles.homeScreen}>
+        {widgets.map((widget) => (
+          <PreviewWidget
+            key={widget.id}
+            widget={widget}
+            tree={host.treesByWidgetId.get(widget.id)?.[theme]}
+            onClick={handleClick}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  // The native renderer lays out from left to right in every language.
   homeScreen: {
-    direction: 'ltr',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -9,20 +9,22 @@ import { describeDay } from '@/features/calendar/describe-day';
 
 import {
   createOpenDayAction,
-  splitIntoRows,
+  splitIntoChunks,
   type WidgetEnvironment,
   WidgetMark,
   WidgetRow,
   WidgetText,
 } from './widget-parts';
 
-const REGULAR_SIZES = { numberHeight: 21, numberFontSize: 13, markRowHeight: 14, markSize: 10 };
-const COMPACT_SIZES = { numberHeight: 16, numberFontSize: 11, markRowHeight: 12, markSize: 9 };
-const MIN_REGULAR_CELL_HEIGHT = 47;
+const REGULAR_SIZES = { numberHeight: 20, numberFontSize: 13, markRowHeight: 15, markSize: 11 };
+const COMPACT_SIZES = { numberHeight: 15, numberFontSize: 11, markRowHeight: 12, markSize: 9 };
+const MIN_REGULAR_CELL_HEIGHT = 50;
 const HOLIDAY_HEIGHT = 12;
 const LABEL_FONT_SIZE = 9;
-const MARK_SLOT_WIDTH = 14.5;
+const MARK_SLOT_WIDTH = 15.5;
 const BAR_INSET = 2;
+// Between the line above a week and its day numbers.
+const TOP_PADDING = 2;
 
 interface CellSize {
   width: number;
@@ -33,14 +35,14 @@ type WidgetCellMetrics = CellMetrics & typeof REGULAR_SIZES;
 
 function createCellMetrics({ width, height }: CellSize): WidgetCellMetrics {
   const sizes = height >= MIN_REGULAR_CELL_HEIGHT ? REGULAR_SIZES : COMPACT_SIZES;
-  const contentHeight = height - sizes.numberHeight;
+  const contentHeight = height - TOP_PADDING - sizes.numberHeight;
   return {
     ...sizes,
     contentHeight,
     // A short cell shows a holiday by its colour alone, which leaves room for one lane.
-    holidayHeight: contentHeight >= HOLIDAY_HEIGHT + sizes.markRowHeight + 4 ? HOLIDAY_HEIGHT : 0,
+    holidayHeight: contentHeight >= HOLIDAY_HEIGHT + sizes.markRowHeight + 5 ? HOLIDAY_HEIGHT : 0,
     marksPerRow: Math.max(2, Math.floor(width / MARK_SLOT_WIDTH)),
-    laneHeights: [6, 4],
+    laneHeights: [6, 5],
     // Hidden bars are counted in the "+n" of the marks.
     overflowHeight: 0,
   };
@@ -72,11 +74,11 @@ function DayCell({ environment, day, bars, today, metrics }: DayCellProps): JSX.
   const isToday = day.date === today;
   const [holidayName] = day.holidayNames;
   const dayColor = holidayName ? colors.danger : day.isInMonth ? colors.text : colors.secondaryText;
-  const markRows = splitIntoRows(listMarkElements(day, metrics, colors.secondaryText), metrics.marksPerRow);
+  const markRows = splitIntoChunks(listMarkElements(day, metrics, colors.secondaryText), metrics.marksPerRow);
 
   return (
     <FlexWidget
-      style={{ flex: 1, width: 0, height: 'match_parent', alignItems: 'center' }}
+      style={{ flex: 1, width: 0, height: 'match_parent', paddingTop: TOP_PADDING, alignItems: 'center' }}
       {...createOpenDayAction(day.date, describeDay({ day, bars, today }, environment))}
     >
       <FlexWidget
@@ -125,7 +127,7 @@ interface PeriodBarProps {
 /** Lane 0 is at the bottom of the week. An end is square where the period continues in another week. */
 function PeriodBar({ bar, laneHeight, cellSize }: PeriodBarProps): JSX.Element {
   const color = bar.color as HexColor;
-  const thickness = Math.min(4, laneHeight - 1);
+  const thickness = laneHeight - 2;
   const left = bar.startColumn * cellSize.width + (bar.continuesBefore ? 0 : BAR_INSET);
   const right = (bar.endColumn + 1) * cellSize.width - (bar.continuesAfter ? 0 : BAR_INSET);
   const leftRadius = bar.continuesBefore ? 0 : thickness / 2;
@@ -170,6 +172,9 @@ export function MonthWidgetWeek({ environment, week, today, cellSize }: MonthWid
   const drawnBars = environment.preferences.isRightToLeft ? visibleBars.map(mirrorBar) : visibleBars;
   return (
     <OverlapWidget style={{ width: 'match_parent', height: cellSize.height }}>
+      <FlexWidget
+        style={{ width: 'match_parent', height: 1, backgroundColor: environment.colors.outline as HexColor }}
+      />
       <WidgetRow environment={environment} style={{ width: 'match_parent', height: 'match_parent' }}>
         {days.map((day, column) => (
           <DayCell

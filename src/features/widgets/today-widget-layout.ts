@@ -20,6 +20,7 @@ export interface TodayWidgetLayout {
   rowHeight: number;
   rowCount: number;
   columnCount: number;
+  columnWidth: number;
   chipRowCount: number;
   chipsPerRow: number;
   chipWidth: number;
@@ -51,6 +52,7 @@ export function layoutTodayWidget(
 
   const rowCount = Math.max(1, Math.floor((contentHeight - chipRowCount * chipRowHeight) / rowHeight));
   const fitsTwoColumns = contentWidth >= 2 * MIN_COLUMN_WIDTH * scale + COLUMN_GAP;
+  const columnCount = itemCount > rowCount && fitsTwoColumns ? 2 : 1;
   return {
     isNarrow,
     padding,
@@ -59,7 +61,8 @@ export function layoutTodayWidget(
     fontSize: 14 * scale,
     rowHeight,
     rowCount,
-    columnCount: itemCount > rowCount && fitsTwoColumns ? 2 : 1,
+    columnCount,
+    columnWidth: (contentWidth + COLUMN_GAP) / columnCount - COLUMN_GAP,
     chipRowCount,
     chipsPerRow,
     chipWidth: Math.min(MAX_CHIP_WIDTH * scale, (contentWidth + CHIP_GAP) / chipsPerRow - CHIP_GAP),

@@ -1,23 +1,22 @@
 import { msg } from '@lingui/core/macro';
 import type { JSX } from 'react';
-import { FlexWidget } from 'react-native-android-widget';
+import { FlexWidget, type HexColor } from 'react-native-android-widget';
 
-import { getWeekday, type LocalDate } from '@/domain/dates/local-date';
-import type { RecordType } from '@/domain/record-types/record-type';
-import type { DaySummaryItem } from '@/domain/widgets/summarize-day';
+import { getWeekday } from '@/domain/dates/local-date';
+import { type RecordType, TYPE_PALETTE } from '@/domain/record-types/record-type';
 import type { WidgetContent } from '@/services/widgets/load-widget-content';
 import { MIN_TARGET_SIZE, mixColors, SPACING, TINT } from '@/ui/tokens';
 
-import { CHIP_GAP, COLUMN_GAP, layoutTodayWidget, type TodayWidgetLayout } from './today-widget-layout';
+import { TodayWidgetItems } from './today-widget-items';
+import { CHIP_GAP, layoutTodayWidget, type TodayWidgetLayout } from './today-widget-layout';
 import {
   createOpenDayAction,
   ShrinkingText,
-  splitIntoRows,
+  splitIntoChunks,
   WIDGET_MESSAGES,
   WidgetCard,
   WidgetColumn,
   type WidgetEnvironment,
-  WidgetMark,
   WidgetRow,
   WidgetText,
   WidgetTitle,
@@ -25,73 +24,53 @@ import {
 
 export const LOG_ENTRY_ACTION = 'LOG_ENTRY';
 
-const MAX_MESSAGE_LINES = 3;
+const MAX_MESSAGE_LINES = 2;
+const MIN_ROW_COUNT_FOR_ILLUSTRATION = 3;
 
 interface PartProps {
   environment: WidgetEnvironment;
   layout: TodayWidgetLayout;
 }
 
-interface ItemRowProps extends PartProps {
-  item: DaySummaryItem;
-  today: LocalDate;
-  /** The number of later items that do not fit. */
-  hiddenCount: number;
-}
-
-function ItemRow({ environment, layout, item, today, hiddenCount }: ItemRowProps): JSX.Element {
-  const { colors, format } = environment;
-  const { fontSize } = layout;
-  const { name, unit, color, markerKind, emoji } = item.recordType;
-  const countText = item.entryCount > 1 ? `×${item.entryCount}` : null;
-  const amountText = item.value === null ? countText : format.quantity(item.value, unit);
+function Illustration({ environment }: Pick<PartProps, 'environment'>): JSX.Element {
+  const shape = { width: 10, height: 10, borderRadius: 5 };
   return (
-    <WidgetRow
-      environment={environment}
-      style={{ height: layout.rowHeight, flexGap: 6 }}
-      {...createOpenDayAction(today, amountText ? `${name} ${amountText}` : name)}
-    >
-      <FlexWidget style={{ width: fontSize * 1.3, alignItems: 'center' }}>
-        <WidgetMark
-          mark={{ source: 'entry', color, emoji: markerKind === 'emoji' ? emoji : null }}
-          size={fontSize}
-        />
-      </FlexWidget>
-      <ShrinkingText text={name} color={colors.text} fontSize={fontSize} />
-      {amountText && (
-        <WidgetText text={amountText} color={colors.text} fontSize={fontSize} fontWeight="700" />
-      )}
-      {hiddenCount > 0 && (
-        <WidgetText text={`+${hiddenCount}`} color={colors.secondaryText} fontSize={fontSize} />
-      )}
+    <WidgetRow environment={environment} style={{ flexGap: 6, marginBottom: SPACING.sm }}>
+      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.green }} />
+      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.blue }} />
+      <FlexWidget style={{ ...shape, width: 34, backgroundColor: TYPE_PALETTE.violet }} />
+      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.orange }} />
     </WidgetRow>
   );
 }
 
-function ItemList({ environment, layout, content }: PartProps & { content: WidgetContent }): JSX.Element {
-  const { todayItems, today } = content;
-  const visibleItems = todayItems.slice(0, layout.rowCount * layout.columnCount);
-  const rows = visibleItems.map((item, index) => (
-    <ItemRow
-      key={index}
-      environment={environment}
-      layout={layout}
-      item={item}
-      today={today}
-      hiddenCount={index === visibleItems.length - 1 ? todayItems.length - visibleItems.length : 0}
-    />
-  ));
+function Message({
+  environment,
+  layout,
+  text,
+  isError,
+}: PartProps & { text: string; isError: boolean }): JSX.Element {
+  const { danger, secondaryText } = environment.colors;
   return (
-    <WidgetRow
-      environment={environment}
-      style={{ width: 'match_parent', alignItems: 'flex-start', flexGap: COLUMN_GAP }}
+    <FlexWidget
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
     >
-      {splitIntoRows(rows, Math.ceil(rows.length / layout.columnCount)).map((columnRows, columnIndex) => (
-        <WidgetColumn key={columnIndex} environment={environment} style={{ flex: 1, width: 0 }}>
-          {columnRows}
-        </WidgetColumn>
-      ))}
-    </WidgetRow>
+      {!isError && layout.rowCount >= MIN_ROW_COUNT_FOR_ILLUSTRATION && (
+        <Illustration environment={environment} />
+      )}
+      <WidgetText
+        text={text}
+        color={isError ? danger : secondaryText}
+        fontSize={layout.fontSize}
+        textAlign="center"
+        maxLines={Math.min(layout.rowCount, MAX_MESSAGE_LINES)}
+      />
+    </FlexWidget>
   );
 }
 
@@ -136,14 +115,16 @@ function getMessage({ environment: { i18n }, content, hasLogFailed }: TodayWidge
 
 export function TodayWidget(props: TodayWidgetProps): JSX.Element {
   const { environment, content, hasLogFailed } = props;
-  const { colors, format, preferences } = environment;
+  const { colors, format } = environment;
   const { today, todayItems, chipTypes } = content;
   const layout = layoutTodayWidget(environment, {
     itemCount: todayItems.length,
     chipCount: chipTypes.length,
   });
   const message = getMessage(props);
-  const chipRows = splitIntoRows(chipTypes, layout.chipsPerRow).slice(0, layout.chipRowCount);
+  const visibleItems = todayItems.slice(0, layout.rowCount * layout.columnCount);
+  const hiddenCount = todayItems.length - visibleItems.length;
+  const chipRows = splitIntoChunks(chipTypes, layout.chipsPerRow).slice(0, layout.chipRowCount);
 
   return (
     <WidgetCard
@@ -151,27 +132,37 @@ export function TodayWidget(props: TodayWidgetProps): JSX.Element {
       style={{ padding: layout.padding }}
       {...createOpenDayAction(today, [format.date(today, 'full'), message].filter(Boolean).join(', '))}
     >
-      <FlexWidget style={{ height: layout.titleHeight }}>
-        <WidgetTitle
-          environment={environment}
-          title={format.weekday(getWeekday(today), layout.isNarrow ? 'short' : 'long')}
-          detail={format.date(today, 'monthDay')}
-          fontSize={layout.titleFontSize}
-        />
-      </FlexWidget>
-      <WidgetColumn environment={environment} style={{ flex: 1, height: 0, width: 'match_parent' }}>
-        {message ? (
-          <WidgetText
-            text={message}
-            color={hasLogFailed ? colors.danger : colors.secondaryText}
-            fontSize={layout.fontSize}
-            textAlign={preferences.isRightToLeft ? 'right' : 'left'}
-            maxLines={Math.min(layout.rowCount, MAX_MESSAGE_LINES)}
+      <WidgetRow
+        environment={environment}
+        style={{ width: 'match_parent', height: layout.titleHeight, paddingBottom: 2 }}
+      >
+        <WidgetColumn environment={environment} style={{ flex: 1, width: 0 }}>
+          <WidgetTitle
+            environment={environment}
+            title={format.weekday(getWeekday(today), layout.isNarrow ? 'short' : 'long')}
+            detail={format.date(today, 'monthDay')}
+            fontSize={layout.titleFontSize}
           />
-        ) : (
-          <ItemList environment={environment} layout={layout} content={content} />
+        </WidgetColumn>
+        {hiddenCount > 0 && (
+          <WidgetText
+            text={`+${hiddenCount}`}
+            color={colors.text}
+            fontSize={layout.fontSize * 0.85}
+            backgroundColor={colors.outline as HexColor}
+            borderRadius={layout.fontSize}
+            paddingHorizontal={6}
+            paddingVertical={1}
+          />
         )}
-      </WidgetColumn>
+      </WidgetRow>
+      <FlexWidget style={{ flex: 1, height: 0, width: 'match_parent' }}>
+        {message ? (
+          <Message environment={environment} layout={layout} text={message} isError={hasLogFailed} />
+        ) : (
+          <TodayWidgetItems environment={environment} layout={layout} items={visibleItems} today={today} />
+        )}
+      </FlexWidget>
       {chipRows.map((recordTypes, rowIndex) => (
         <WidgetRow
           key={rowIndex}

@@ -33,9 +33,9 @@ export function createOpenDayAction(date: LocalDate, accessibilityLabel: string)
   return { clickAction: 'OPEN_URI', clickActionData: { uri: createDayLink(date) }, accessibilityLabel };
 }
 
-export function splitIntoRows<Item>(items: readonly Item[], itemsPerRow: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / itemsPerRow) }, (_, rowIndex) =>
-    items.slice(rowIndex * itemsPerRow, (rowIndex + 1) * itemsPerRow),
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   );
 }
 
