@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { CATALOG_LOADERS } from '@/i18n/catalogs';
 import englishStrings from '@/i18n/native/en.json';
 
 const DIRECTORY = 'src/i18n/native';
@@ -18,4 +19,12 @@ describe.each(TRANSLATION_FILES)('%s', (fileName) => {
 
     expect(values.filter((value) => untranslatedValues.includes(value))).toEqual([]);
   });
+});
+
+it('has one file for each language of the app', () => {
+  expect(readdirSync(DIRECTORY).sort()).toEqual(
+    Object.keys(CATALOG_LOADERS)
+      .map((language) => `${language}.json`)
+      .sort(),
+  );
 });

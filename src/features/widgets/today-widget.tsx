@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { FlexWidget, type HexColor } from 'react-native-android-widget';
 
 import { getWeekday } from '@/domain/dates/local-date';
-import { type RecordType, TYPE_PALETTE } from '@/domain/record-types/record-type';
+import type { RecordType } from '@/domain/record-types/record-type';
 import type { WidgetContent } from '@/services/widgets/load-widget-content';
 import { MIN_TARGET_SIZE, mixColors, SPACING, TINT } from '@/ui/tokens';
 
@@ -32,14 +32,21 @@ interface PartProps {
   layout: TodayWidgetLayout;
 }
 
+/** Gray, because coloured dots and bars on a widget would read as entries. */
 function Illustration({ environment }: Pick<PartProps, 'environment'>): JSX.Element {
-  const shape = { width: 10, height: 10, borderRadius: 5 };
+  const { secondaryText, surface } = environment.colors;
+  const shape = {
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: mixColors(secondaryText, surface, TINT.bar),
+  };
   return (
     <WidgetRow environment={environment} style={{ flexGap: 6, marginBottom: SPACING.sm }}>
-      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.green }} />
-      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.blue }} />
-      <FlexWidget style={{ ...shape, width: 34, backgroundColor: TYPE_PALETTE.violet }} />
-      <FlexWidget style={{ ...shape, backgroundColor: TYPE_PALETTE.orange }} />
+      <FlexWidget style={shape} />
+      <FlexWidget style={shape} />
+      <FlexWidget style={{ ...shape, width: 34 }} />
+      <FlexWidget style={shape} />
     </WidgetRow>
   );
 }
