@@ -32,7 +32,7 @@ async function openImportScreen(readerOverrides = {}, data = {}) {
     { recordTypes: [buildRecordType()], ...data },
     createTestPlatform({ calendars }),
   );
-  await press('Settings', 'tab');
+  await press(/Settings/, 'tab');
   await press(/^Import calendar/);
   return context;
 }
@@ -50,7 +50,7 @@ it("acceptance check 9: imported events show in their calendar's colour, and the
   await press('Import');
   await screen.findByText('1 event imported');
   await press('Back');
-  await press('Calendar', 'tab');
+  await press(/Calendar/, 'tab');
 
   const [source] = await loadCalendarSources(context);
   const cell = await screen.findByRole('button', { name: 'Monday, January 25, 2027, Dentist' });

@@ -16,7 +16,7 @@ import {
   WidgetText,
 } from './widget-parts';
 
-const REGULAR_SIZES = { numberHeight: 20, numberFontSize: 13, markRowHeight: 15, markSize: 11 };
+const REGULAR_SIZES = { numberHeight: 20, numberFontSize: 13, markRowHeight: 14, markSize: 10 };
 const COMPACT_SIZES = { numberHeight: 15, numberFontSize: 11, markRowHeight: 12, markSize: 9 };
 const MIN_REGULAR_CELL_HEIGHT = 50;
 const HOLIDAY_HEIGHT = 12;

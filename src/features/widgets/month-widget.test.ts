@@ -96,6 +96,10 @@ describe('a period from Friday to Monday', () => {
     ]);
   });
 
+  it('is drawn in a six-week month at the minimum size', async () => {
+    expect(listFilledNodes(await drawMonthWidget(data, { size: MINIMUM_SIZE }), trip.color)).toHaveLength(2);
+  });
+
   it('is mirrored in a right-to-left language', async () => {
     const tree = await drawMonthWidget(data, { preferences: { isRightToLeft: true } });
 

@@ -25,7 +25,7 @@ const REGULAR_SIZES = {
 };
 const COMPACT_SIZES = {
   padding: 4,
-  titleHeight: 24,
+  titleHeight: 22,
   titleFontSize: 15,
   weekdayHeight: 15,
   captionFontSize: 10,
