@@ -1,8 +1,7 @@
 // Writes assets/licences.json for each direct dependency and each package whose code is in a phone bundle.
-import { execSync } from 'node:child_process';
-import { globSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-const EXPORT_DIRECTORY = '.cache/licence-export';
+import { exportBundles, listBundledSources } from './export-bundles.mts';
 
 const readJson = <Content,>(path: string): Content => JSON.parse(readFileSync(path, 'utf8')) as Content;
 
@@ -29,13 +28,9 @@ function readLicence(packageDirectory: string): { name: string; licence: string;
   };
 }
 
-execSync(`npx expo export --no-bytecode --source-maps --output-dir ${EXPORT_DIRECTORY}`, {
-  stdio: 'inherit',
-});
-
-const bundledDirectories = globSync(`${EXPORT_DIRECTORY}/**/*.map`)
-  .flatMap((path) => readJson<{ sources: string[] }>(path).sources)
-  .flatMap((source) => source.match(/(node_modules\/(@[^/]+\/)?[^/]+\/)+/)?.[0] ?? []);
+const bundledDirectories = listBundledSources(exportBundles({ hasBytecode: false })).flatMap(
+  (source) => source.match(/(node_modules\/(@[^/]+\/)?[^/]+\/)+/)?.[0] ?? [],
+);
 const directDirectories = Object.keys(readJson<{ dependencies: object }>('package.json').dependencies).map(
   (name) => `node_modules/${name}/`,
 );

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
+import { StyleSheet, TextInput, View } from 'react-native';
 
+import { IconButton } from './button';
 import { Icon } from './icon';
+import { layout } from './layout';
 import { COMPACT_FONT_SCALE } from './text';
 import { useColors } from './theme';
-import { FONT_SIZE } from './tokens';
+import { FONT_SIZE, RADIUS, SPACING } from './tokens';
 
 interface SearchFieldProps {
   /** Also the placeholder. */
@@ -16,27 +17,45 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
+/** Unlike Paper's Searchbar, it gives screen readers no inactive search and clear buttons. */
 export function SearchField({ label, ...props }: SearchFieldProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   return (
-    <Searchbar
-      {...props}
-      aria-label={label}
-      placeholder={label}
-      autoCorrect={false}
-      icon={() => <Icon name="magnify" />}
-      searchAccessibilityLabel={t`Search`}
-      clearAccessibilityLabel={t`Clear`}
-      placeholderTextColor={colors.secondaryText}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-      inputStyle={[styles.input, { color: colors.text }]}
-    />
+    <View style={[layout.row, styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+      <Icon name="magnify" />
+      <TextInput
+        {...props}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondaryText}
+        autoCorrect={false}
+        returnKeyType="search"
+        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon="close"
+          label={t`Clear`}
+          color={colors.secondaryText}
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderWidth: 1 },
-  input: { minHeight: 48, fontSize: FONT_SIZE.body },
+  bar: { borderWidth: 1, borderRadius: RADIUS.round, paddingStart: SPACING.md, paddingEnd: SPACING.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    fontSize: FONT_SIZE.body,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });
