@@ -105,6 +105,10 @@ describe('date order', () => {
     expect(() => parseDates(['26/01/31', '26/02/03'])).toThrow('day-first or year-first');
   });
 
+  it('is not asked for two-digit years that are as close together day-first', () => {
+    expect(parseDates(['15/02/24', '15/03/24'])).toEqual(['2024-02-15', '2024-03-15']);
+  });
+
   it('follows the option', () => {
     expect(parseDates(['26/01/31', '26/02/03'], 'year-first')).toEqual(['2026-01-31', '2026-02-03']);
   });

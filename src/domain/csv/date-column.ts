@@ -107,7 +107,7 @@ function listPossibleOrders(cells: readonly DateTextCell[]): DateOrder[] {
   const yearFirstSpanDays = measureSpanDays(listDates(cells, 'year-first'));
   const isYearFirstPossible =
     isPossible('year-first') &&
-    orders.every((order) => yearFirstSpanDays < measureSpanDays(listDates(cells, order)));
+    orders.every((order) => 2 * yearFirstSpanDays < measureSpanDays(listDates(cells, order)));
   return isYearFirstPossible ? [...orders, 'year-first'] : orders;
 }
 

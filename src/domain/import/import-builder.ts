@@ -40,7 +40,7 @@ export interface SourceType {
 
 function normalizeLabel(text: string): string {
   return text
-    .replace(/\s*[\t\r\n]\s*/g, ' ')
+    .replace(/[\t\r\n]+/g, ' ')
     .trim()
     .normalize('NFC');
 }

@@ -1,3 +1,4 @@
+import type { DateRange } from '@/domain/dates/local-date';
 import { toThousandths } from '@/domain/entries/entry';
 import { createTypeNameKey, type RecordType, selectNextColor } from '@/domain/record-types/record-type';
 
@@ -24,6 +25,8 @@ export interface ImportPlan {
   newEntryCount: number;
   /** Entries of the file that are already stored. */
   duplicateCount: number;
+  /** The dates that the file's entries cover, or null when it has none. */
+  dateRange: DateRange | null;
 }
 
 /** A type merges only when name, kind and unit all match. The same file gets the same targets each time. */
@@ -64,6 +67,17 @@ function createDuplicateKey(typeId: string, { startDate, endDate, time, value, m
   return `${typeId}|${startDate}|${endDate}|${time}|${value === null ? '' : toThousandths(value)}|${memoKey}`;
 }
 
+function findDateRange(entries: readonly EntryContent[]): DateRange | null {
+  const [firstEntry] = entries;
+  if (!firstEntry) return null;
+  let { startDate, endDate } = firstEntry;
+  for (const entry of entries) {
+    if (entry.startDate < startDate) startDate = entry.startDate;
+    if (entry.endDate > endDate) endDate = entry.endDate;
+  }
+  return { startDate, endDate };
+}
+
 /**
  * Each stored entry cancels one equal entry of the file. So a second import adds nothing,
  * and a file with two equal entries adds both.
@@ -94,5 +108,10 @@ export function planImport(
       type.newEntries.push(entry);
     }
   }
-  return { types, newEntryCount: entries.length - duplicateCount, duplicateCount };
+  return {
+    types,
+    newEntryCount: entries.length - duplicateCount,
+    duplicateCount,
+    dateRange: findDateRange(entries),
+  };
 }

@@ -22,6 +22,17 @@ it('writes nothing for a preview', async () => {
   expect(await listRecordTypes(context.database)).toEqual([]);
 });
 
+it("previews the dates that the file's entries cover", async () => {
+  const context = await createTestContext();
+
+  const plan = await previewImport(
+    context,
+    parseRows('Walk,2026-03-01', 'Walk,2025-12-31', 'Yoga,2026-01-03'),
+  );
+
+  expect(plan.dateRange).toEqual({ startDate: '2025-12-31', endDate: '2026-03-01' });
+});
+
 it('creates types after the existing ones, with unused colours', async () => {
   const context = await createTestContext({
     recordTypes: [buildRecordType({ name: 'Walk', color: TYPE_PALETTE.green })],
