@@ -22,6 +22,8 @@ const MIN_REGULAR_CELL_HEIGHT = 50;
 const HOLIDAY_HEIGHT = 12;
 const LABEL_FONT_SIZE = 9;
 const MARK_SLOT_WIDTH = 15.5;
+const LANE_HEIGHTS = [6, 5] as const;
+const LANE_GAP = 2;
 const BAR_INSET = 2;
 // Between the line above a week and its day numbers.
 const TOP_PADDING = 2;
@@ -36,13 +38,14 @@ type WidgetCellMetrics = CellMetrics & typeof REGULAR_SIZES;
 function createCellMetrics({ width, height }: CellSize): WidgetCellMetrics {
   const sizes = height >= MIN_REGULAR_CELL_HEIGHT ? REGULAR_SIZES : COMPACT_SIZES;
   const contentHeight = height - TOP_PADDING - sizes.numberHeight;
+  const fitsHolidayName = contentHeight >= HOLIDAY_HEIGHT + sizes.markRowHeight + Math.min(...LANE_HEIGHTS);
   return {
     ...sizes,
     contentHeight,
     // A short cell shows a holiday by its colour alone, which leaves room for one lane.
-    holidayHeight: contentHeight >= HOLIDAY_HEIGHT + sizes.markRowHeight + 5 ? HOLIDAY_HEIGHT : 0,
+    holidayHeight: fitsHolidayName ? HOLIDAY_HEIGHT : 0,
     marksPerRow: Math.max(2, Math.floor(width / MARK_SLOT_WIDTH)),
-    laneHeights: [6, 5],
+    laneHeights: LANE_HEIGHTS,
     // Hidden bars are counted in the "+n" of the marks.
     overflowHeight: 0,
   };
@@ -127,7 +130,7 @@ interface PeriodBarProps {
 /** Lane 0 is at the bottom of the week. An end is square where the period continues in another week. */
 function PeriodBar({ bar, laneHeight, cellSize }: PeriodBarProps): JSX.Element {
   const color = bar.color as HexColor;
-  const thickness = laneHeight - 2;
+  const thickness = laneHeight - LANE_GAP;
   const left = bar.startColumn * cellSize.width + (bar.continuesBefore ? 0 : BAR_INSET);
   const right = (bar.endColumn + 1) * cellSize.width - (bar.continuesAfter ? 0 : BAR_INSET);
   const leftRadius = bar.continuesBefore ? 0 : thickness / 2;
