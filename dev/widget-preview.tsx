@@ -48,7 +48,9 @@ export function WidgetPreview({ host, onOpenUri }: WidgetPreviewProps): ReactEle
   const [widgets, setWidgets] = useState<WidgetInstance[]>([]);
 
   useEffect(() => {
-    const unsubscribe = host.subscribeToDraws(() => void host.listWidgets().then(setWidgets));
+    const unsubscribe = host.subscribeToDraws(() => {
+      if (host.treesByWidgetId.size === PREVIEW_WIDGETS.length) void host.listWidgets().then(setWidgets);
+    });
     for (const [name, size] of PREVIEW_WIDGETS) void host.addWidget(name, size);
     return () => {
       unsubscribe();
