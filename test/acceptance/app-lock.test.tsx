@@ -27,7 +27,7 @@ async function unlock({ authenticator }) {
 }
 
 async function toggleAppLock() {
-  await press(/Settings/, 'tab');
+  await press('Settings', 'tab');
   await press(/^App lock/, 'switch');
 }
 
@@ -133,7 +133,7 @@ describe('with a draft in the editor', () => {
   async function openDraft() {
     const { platform } = await launchApp(true);
     await press(/^Thursday, January 21/);
-    await press(/Detailed/);
+    await press('Detailed');
     await enterText('Memo', 'Half a thought');
     platform.authenticator.result = 'cancelled';
     return platform;
@@ -157,7 +157,7 @@ describe('with a draft in the editor', () => {
       platform.lifecycle.setState('background');
       return pickPhoto(source, destinationUri).finally(() => platform.lifecycle.setState('active'));
     };
-    await press(/Camera/);
+    await press('Camera');
     await screen.findByText(LOCK_TITLE);
 
     await unlock(platform);

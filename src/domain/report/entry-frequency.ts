@@ -2,11 +2,11 @@ import { groupBy } from '@/domain/collections/group-by';
 import {
   countDaysInRange,
   type DateRange,
-  getWeekStartDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
   listDatesInRange,
   type LocalDate,
   toEpochDay,
-  type WeekStart,
 } from '@/domain/dates/local-date';
 import { getYearMonth } from '@/domain/dates/year-month';
 
@@ -21,15 +21,16 @@ export interface DateBuckets {
 /** The finest unit that gives a chart at most 31 bars. */
 function selectBucketUnit(dayCount: number): BucketUnit {
   if (dayCount <= 31) return 'day';
-  if (dayCount <= 26 * 7) return 'week';
+  if (dayCount <= 26 * DAYS_PER_WEEK) return 'week';
   return dayCount <= 30 * 30 ? 'month' : 'year';
 }
 
-export function splitIntoBuckets(range: DateRange, weekStart: WeekStart): DateBuckets {
+export function splitIntoBuckets(range: DateRange): DateBuckets {
   const unit = selectBucketUnit(countDaysInRange(range));
-  const getBucketKey: Record<BucketUnit, (date: LocalDate) => string> = {
+  const getBucketKey: Record<BucketUnit, (date: LocalDate) => string | number> = {
     day: (date) => date,
-    week: (date) => getWeekStartDate(date, weekStart),
+    // Counted back from the end, because calendar weeks would make both outer bars look low.
+    week: (date) => Math.floor(countDaysBetween(date, range.endDate) / DAYS_PER_WEEK),
     month: getYearMonth,
     year: (date) => date.slice(0, 4),
   };

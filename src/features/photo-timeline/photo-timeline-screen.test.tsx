@@ -13,7 +13,7 @@ const weightEntries = [
 
 async function openTypeEntries(entries, typeName = 'Weight') {
   const context = await renderApp({ recordTypes: [weight, rash], entries });
-  await press(/Types/, 'tab');
+  await press('Types', 'tab');
   await press(new RegExp(`^${typeName}`));
   return context;
 }
@@ -39,7 +39,7 @@ it("shows only the type's photos, newest first", async () => {
 
 it('compares any two photos with the earlier one first', async () => {
   await openTimeline(weightEntries);
-  await press(/Compare photos/);
+  await press('Compare photos');
 
   await press(/^Dec 1/, 'checkbox');
   await press(/^Nov 1/, 'checkbox');
@@ -56,7 +56,7 @@ it('compares any two photos with the earlier one first', async () => {
 
 it('deselects a photo on a second tap', async () => {
   await openTimeline(weightEntries);
-  await press(/Compare photos/);
+  await press('Compare photos');
 
   await press(/^Dec 1/, 'checkbox');
   await press(/^Dec 1/, 'checkbox');
@@ -94,7 +94,7 @@ it('offers no comparison for a single photo', async () => {
   await openTimeline(weightEntries.slice(0, 1));
 
   await screen.findByRole('button', { name: 'Dec 1, 2026, 66.5 kg' });
-  expect(screen.queryByRole('button', { name: /Compare photos/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Compare photos' })).toBeNull();
 });
 
 it('leads from the empty state to the editor', async () => {
@@ -103,7 +103,7 @@ it('leads from the empty state to the editor', async () => {
 
   await press('Add an entry');
 
-  expect(await screen.findByRole('button', { name: /Camera/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Camera' })).toBeOnTheScreen();
 });
 
 it('loads again on Retry after a failed read', async () => {

@@ -55,7 +55,7 @@ export function PhotoTimelineScreen({ navigation, route }: RootScreenProps<'Phot
           />
         )}
         ListHeaderComponent={
-          first && latest && first !== latest ? (
+          first && latest && first !== latest && !isSelecting ? (
             <FirstAndLatestCard
               first={first}
               latest={latest}

@@ -62,13 +62,6 @@ export function ReportForm({ request, error, onChange, onSubmit }: ReportFormPro
   const fields = (
     <>
       <ReportRangeFields range={range} onChange={(newRange) => onChange({ ...request, range: newRange })} />
-      <Card>
-        <TypeMultiSelect
-          recordTypes={recordTypes}
-          selectedIds={typeIds}
-          onChange={(selectedIds) => onChange({ ...request, typeIds: selectedIds })}
-        />
-      </Card>
       <RowGroup footnote={t`The report has figures, charts, a calendar and every entry with its memo.`}>
         <ToggleRow
           control="switch"
@@ -79,6 +72,13 @@ export function ReportForm({ request, error, onChange, onSubmit }: ReportFormPro
           onChange={(isChecked) => onChange({ ...request, includesPhotos: isChecked })}
         />
       </RowGroup>
+      <Card>
+        <TypeMultiSelect
+          recordTypes={recordTypes}
+          selectedIds={typeIds}
+          onChange={(selectedIds) => onChange({ ...request, typeIds: selectedIds })}
+        />
+      </Card>
     </>
   );
 

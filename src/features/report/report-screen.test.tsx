@@ -13,14 +13,14 @@ const recentEntries = [
 
 async function openReport(entries = recentEntries, recordTypes = [headache, diary]) {
   const { platform } = await renderApp({ recordTypes, entries });
-  await press(/Settings/, 'tab');
+  await press('Settings', 'tab');
   await press(/^PDF report/);
   return platform;
 }
 
 async function shareReport({ shareSheet }) {
   await press('Create PDF');
-  await press(/Save or share/);
+  await press('Save or share');
   await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
   return shareSheet.getLastSharedFile();
 }
@@ -121,7 +121,7 @@ it('says when the share sheet fails', async () => {
   await screen.findByText('2 entries');
   await press('Create PDF');
 
-  await press(/Save or share/);
+  await press('Save or share');
 
   expect(await screen.findByText("Couldn't share the file. Please try again.")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/dates/local-date';
 import { commitWrite } from '@/services/commit-write';
@@ -82,6 +82,18 @@ it('renders only the first rows of many results', async () => {
 
   await screen.findByText('250 entries');
   expect(screen.getAllByRole('button', { name: 'Walk' }).length).toBeLessThan(30);
+});
+
+it('loads the next page at the end of the list', async () => {
+  await openSearch(Array.from({ length: 150 }, (_, index) => buildEntry(walk, addDays('2026-01-01', index))));
+  await enterText('Search entries', 'walk');
+  const header = await screen.findByText('150 entries');
+
+  await fireEvent(header, 'endReached');
+
+  const countLoadedEntries = () =>
+    screen.container.queryAll((element) => element.props.data?.[0]?.typeId)[0].props.data.length;
+  await waitFor(() => expect(countLoadedEntries()).toBe(150));
 });
 
 it('searches again on Retry after a failed read', async () => {

@@ -38,8 +38,9 @@ export interface Report {
   today: LocalDate;
   weekStart: WeekStart;
   buckets: DateBuckets;
-  /** One for each chosen type, in display order. */
+  /** One for each chosen type that has entries, in display order. */
   summaries: TypeSummary[];
+  typesWithoutEntries: RecordType[];
   months: MonthLayout[];
   /** Oldest first, including periods that start before `range`. */
   entries: Entry[];
@@ -79,7 +80,7 @@ export async function loadReport(
   const recordTypes = (await listRecordTypes(context.database)).filter(({ id }) => typeIds.includes(id));
   const entries = await listReportEntries(context.database, request);
   const entriesByTypeId = groupBy(entries, (entry) => entry.typeId);
-  const buckets = splitIntoBuckets(range, weekStart);
+  const buckets = splitIntoBuckets(range);
 
   const summarizeType = async (recordType: RecordType): Promise<TypeSummary> => {
     const typeEntries = entriesByTypeId.get(recordType.id) ?? [];
@@ -96,9 +97,12 @@ export async function loadReport(
     };
   };
 
-  const summaries = await Promise.all(recordTypes.map(summarizeType));
+  const summaries = await Promise.all(
+    recordTypes.filter(({ id }) => entriesByTypeId.has(id)).map(summarizeType),
+  );
+  const typesWithoutEntries = recordTypes.filter(({ id }) => !entriesByTypeId.has(id));
   const months = Array.from(groupByMonth(entries, range), ([yearMonth, monthEntries]) =>
     layoutMonth(yearMonth, weekStart, { recordTypes, entries: monthEntries, events: [], holidays: [] }),
   );
-  return { range, today, weekStart, buckets, summaries, months, entries };
+  return { range, today, weekStart, buckets, summaries, typesWithoutEntries, months, entries };
 }

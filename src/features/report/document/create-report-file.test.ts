@@ -70,6 +70,15 @@ it.each([
   ).toEqual(expectedTitles);
 });
 
+it('names a chosen type that has no entries', async () => {
+  const { createMarkup } = await setUpReport({
+    recordTypes: [headache, weight],
+    entries: [buildEntry(weight, '2027-01-04')],
+  });
+
+  expect(extractText(await createMarkup())).toContain('No entries on these dates Headache');
+});
+
 it('lists a period with its dates and memo', async () => {
   const entries = [buildEntry(headache, '2027-01-04', { endDate: '2027-01-06', memo: 'With aura' })];
   const { createMarkup } = await setUpReport({ entries });
@@ -166,7 +175,10 @@ describe('with a photo', () => {
 });
 
 it('prints nothing after an abort', async () => {
-  const { createFile, printer } = await setUpReport({ recordTypes: [headache, weight] });
+  const { createFile, printer } = await setUpReport({
+    recordTypes: [headache, weight],
+    entries: [buildEntry(headache, '2027-01-04'), buildEntry(weight, '2027-01-04')],
+  });
   const controller = new AbortController();
 
   const file = createFile({ signal: controller.signal, onProgress: () => controller.abort() });

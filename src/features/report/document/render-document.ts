@@ -3,6 +3,7 @@ import type { DocumentContext } from './document-context';
 import { renderEntriesSection, renderPhotosSection, type ReportPhoto } from './entry-sections';
 import { html, Html } from './html';
 import { REPORT_STYLES } from './styles';
+import { renderTypesWithoutEntries } from './type-section';
 
 /** The parts that take long to make. The caller makes them one at a time, so that it can report progress. */
 export interface DocumentParts {
@@ -27,8 +28,8 @@ export function renderDocument(context: DocumentContext, { typeSections, photos 
           </p>
           <h1>${format.dateRange(report.range, 'medium')}</h1>
         </header>
-        ${typeSections} ${renderCalendarSection(context)} ${renderEntriesSection(context)}
-        ${renderPhotosSection(photos, context)}
+        ${typeSections} ${renderTypesWithoutEntries(context)} ${renderCalendarSection(context)}
+        ${renderEntriesSection(context)} ${renderPhotosSection(photos, context)}
       </body>
     </html>`.markup;
 }

@@ -41,6 +41,7 @@ svg { display: block; width: 100%; height: auto; direction: ltr; overflow: visib
 svg text { unicode-bidi: plaintext; }
 
 .legend { display: flex; flex-wrap: wrap; gap: 2px 16px; margin-bottom: 12px; }
+.card .legend { margin: 4px 0 0; }
 .month { padding-bottom: 18px; }
 .month h3 { font-size: 13px; margin-bottom: 4px; }
 .weekdays, .week { display: grid; grid-template-columns: repeat(7, 1fr); text-align: center; }
@@ -59,7 +60,7 @@ svg text { unicode-bidi: plaintext; }
 
 .entry-date { display: grid; grid-template-columns: 124px 1fr; gap: 8px; padding: 3px 0; border-top: 1px solid ${outline}; font-size: 11px; }
 .entry-date > b, .entry { padding: 1.5px 0; }
-.entry { display: grid; grid-template-columns: 58px 160px 1fr; gap: 8px; }
+.entry { display: grid; grid-template-columns: 58px 190px 1fr; gap: 8px; }
 .value { display: inline-block; margin-inline-start: 4px; }
 .memo { white-space: pre-wrap; }
 .long-memo { grid-column: 1 / -1; margin-top: -4px; }

@@ -64,14 +64,20 @@ function renderStatistics(summary: TypeSummary, context: DocumentContext): Html[
 }
 
 export function renderTypeSection(summary: TypeSummary, context: DocumentContext): Html {
-  const { recordType, entryCount, coveredDayCount, values } = summary;
-  const content =
-    coveredDayCount === 0
-      ? html`<p class="secondary">${context.labels.noEntries}</p>`
-      : html`<dl>${renderStatistics(summary, context)}</dl>`;
+  const { recordType, entryCount, values } = summary;
   return html`<section class="card">
     <h3>${renderTypeName(recordType.name, context.markers)}</h3>
-    ${content} ${entryCount >= MIN_ENTRIES_FOR_TIMELINE && renderTimelineChart(summary, context)}
+    <dl>${renderStatistics(summary, context)}</dl>
+    ${entryCount >= MIN_ENTRIES_FOR_TIMELINE && renderTimelineChart(summary, context)}
     ${!values && entryCount >= MIN_ENTRIES_FOR_DISTRIBUTION && renderDistributionCharts(summary, context)}
+  </section>`;
+}
+
+/** That a symptom never occurred is a finding too, so these types are named. */
+export function renderTypesWithoutEntries({ report, labels }: DocumentContext): Html | null {
+  if (report.typesWithoutEntries.length === 0) return null;
+  return html`<section class="card">
+    <p class="secondary">${labels.noEntries}</p>
+    <div class="legend">${report.typesWithoutEntries.map(({ name }) => html`<b><bdi>${name}</bdi></b>`)}</div>
   </section>`;
 }
