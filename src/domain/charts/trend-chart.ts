@@ -22,6 +22,12 @@ export interface TrendChartData {
   formatTick?: (date: LocalDate, tickUnit: TickUnit) => string;
 }
 
+// A gradient stop needs rgba(): on a phone, react-native-svg drops the alpha of #RRGGBBAA.
+function toRgba(color: string, alpha: number): string {
+  const channels = [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+  return `rgba(${channels.join(',')},${alpha})`;
+}
+
 /** The horizontal axis counts epoch days. A time axis would shift dates with the time zone. */
 export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): ChartOption {
   const { trend, color, today, selectedIndex, formatTick } = data;
@@ -68,8 +74,8 @@ export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): 
             x2: 0,
             y2: 1,
             colorStops: [
-              { offset: 0, color: `${color}47` },
-              { offset: 1, color: `${color}00` },
+              { offset: 0, color: toRgba(color, 0.28) },
+              { offset: 1, color: toRgba(color, 0) },
             ],
           },
         },

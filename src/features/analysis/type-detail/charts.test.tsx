@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildBarChartOption } from '@/domain/charts/bar-chart';
 import { renderChartSvg } from '@/services/analysis/render-chart-svg';
@@ -36,6 +36,23 @@ describe('trend', () => {
     expect(listChartTexts(await drawChart(SUMMARY))).toEqual(['65.5', '66', '66.5', '67']);
   });
 
+  it('fades the area under the line', async () => {
+    await openTypeDetail(data);
+
+    const [{ props }] = listSvgElements(await drawChart(SUMMARY), 'RNSVGLinearGradient');
+
+    const [, topArgb, , bottomArgb] = props.gradient;
+    expect([topArgb >>> 24, bottomArgb >>> 24]).toEqual([71, 0]);
+  });
+
+  it('leaves a drag to the scroll view', async () => {
+    await openTypeDetail(data);
+
+    const chart = await drawChart(SUMMARY);
+
+    expect(chart.parent.queryAll(({ props }) => props.onMoveShouldSetResponder)).toEqual([]);
+  });
+
   it('shows the value of the point nearest to a tap', async () => {
     await openTypeDetail(data);
 
@@ -69,9 +86,9 @@ describe('day-of-week bars', () => {
   it('writes the weekdays as native text', async () => {
     await openTypeDetail(data);
 
-    await drawChart(WEEKDAY_SUMMARY);
+    const chart = await drawChart(WEEKDAY_SUMMARY);
 
-    expect(screen.getByText('Wed', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(within(chart.parent).getByText('Wed', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('shows the value of a tapped bar', async () => {
