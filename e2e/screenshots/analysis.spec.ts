@@ -33,11 +33,15 @@ for (const scenario of ['demo', 'large', 'single']) {
     await page.getByText('All time').nth(1).waitFor();
     await tapChart(page, /^Trend/);
     await tapChart(page, /^Sunday/);
+    await tapChart(page, / · (Morning|Night): /);
     await tapChart(page, /^Logged on/);
     await capture(`analysis-all-time-${scenario}`, LONG_PAGE);
     await tap(page, 'Back');
     await openComparison(page);
     await capture(`analysis-compare-${scenario}`);
+    await tapChart(page, /January 2027: /);
+    await tapChart(page, /^Walk, Sunday/);
+    await capture(`analysis-compare-selected-${scenario}`);
   });
 }
 

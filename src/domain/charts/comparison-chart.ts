@@ -33,7 +33,11 @@ export function buildComparisonChartOption(data: ComparisonChartData, theme: Cha
       symbol: isDashed ? 'diamond' : 'circle',
       itemStyle: { color },
       lineStyle: { width: 2.5, join: 'round', type: isDashed ? [5, 4] : 'solid' },
-      data: counts.map((count, index) => ({ value: count, symbolSize: index === selectedIndex ? 13 : 7 })),
+      // A circle is larger than a diamond, so that both show where the counts are equal.
+      data: counts.map((count, index) => ({
+        value: count,
+        symbolSize: (isDashed ? 8 : 9) * (index === selectedIndex ? 1.7 : 1),
+      })),
     })),
   };
 }

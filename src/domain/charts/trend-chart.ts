@@ -34,6 +34,7 @@ export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): 
   const { points, entryRange } = trend;
   const dateAxis = calculateDateAxis(entryRange, today);
   const axisStyle = buildAxisStyle(theme);
+  const isDense = points.length > MAX_SYMBOL_COUNT;
   const coordinates = points.map((point) => [getPointEpochDay(point), point.average]);
   return {
     ...buildBaseOption({ top: 10, bottom: 8, horizontal: 8 }),
@@ -59,11 +60,11 @@ export function buildTrendChartOption(data: TrendChartData, theme: ChartTheme): 
         type: 'line',
         data: coordinates,
         clip: false,
-        showSymbol: points.length <= MAX_SYMBOL_COUNT,
+        showSymbol: !isDense,
         symbol: 'circle',
         symbolSize: 7,
         itemStyle: { color: theme.surfaceColor, borderColor: color, borderWidth: 2 },
-        lineStyle: { color, width: 2.5, join: 'round' },
+        lineStyle: { color, width: isDense ? 1.75 : 2.5, join: 'round' },
         areaStyle: {
           origin: 'start',
           opacity: 1,
