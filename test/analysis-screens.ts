@@ -6,7 +6,7 @@ export const CHART_SIZE = { width: 312, height: 84 };
 
 export async function openAnalysis(data, platform?) {
   const context = await renderApp(data, platform);
-  await press(/Analysis/, 'tab');
+  await press('Analysis', 'tab');
   return context;
 }
 

@@ -59,7 +59,7 @@ defineScreenshots('analysis crowded', { scenario: 'crowded' }, async (page, capt
   await openComparison(page);
   await tap(page, /^Second type/);
   await tap(page, 'Evening physiotherapy round 22', 'radio');
-  await capture('analysis-compare-same-colour');
+  await capture('analysis-compare-same-color');
 });
 
 defineScreenshots('analysis empty', { scenario: 'empty' }, async (page, capture) => {
@@ -72,5 +72,6 @@ defineScreenshots('analysis empty', { scenario: 'empty' }, async (page, capture)
 
 defineScreenshots('analysis error', { scenario: 'single', fail: 'reads' }, async (page, capture) => {
   await tap(page, 'Analysis', 'tab');
+  await page.getByRole('button', { name: 'Retry' }).last().waitFor();
   await capture('analysis-error');
 });

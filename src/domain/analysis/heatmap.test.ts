@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { calculateHeatmapDays, calculateStepsByCount, getHeatmapRange } from './heatmap';
+import { calculateHeatmapDays, calculateStepsByCount, getHeatmapRange, listMonthColumns } from './heatmap';
 
 const listSteps = (counts) => counts.map((count) => calculateStepsByCount(counts).get(count));
 
@@ -58,4 +58,13 @@ it('leaves days without entries out of the quintiles', () => {
   const days = calculateHeatmapDays({ startDate: '2027-01-01', endDate: '2027-01-04' }, counts);
 
   expect(days.map(({ step }) => step)).toEqual([0, 2, 0, 5]);
+});
+
+it('labels the middle week of each month that has two weeks or more', () => {
+  const days = calculateHeatmapDays({ startDate: '2026-11-29', endDate: '2027-01-21' }, new Map());
+
+  expect(listMonthColumns(days)).toEqual([
+    { month: '2026-12', columnIndex: 2 },
+    { month: '2027-01', columnIndex: 6 },
+  ]);
 });

@@ -16,7 +16,7 @@ import { SPACING } from '@/ui/tokens';
 
 import { MonthlyCountsCard } from './monthly-counts-card';
 import { TypePicker } from './type-picker';
-import { useComparisonSides } from './use-comparison-sides';
+import { type ComparedType, useComparisonSides } from './use-comparison-sides';
 import { WeekdayComparisonCard } from './weekday-comparison-card';
 
 /** The types of `typeIds` that still exist, then the active ones, then the archived ones. */
@@ -26,6 +26,26 @@ function orderByPreference(recordTypes: readonly RecordType[], typeIds: readonly
   return [...new Set([...selectedTypes, ...activeTypes, ...recordTypes])];
 }
 
+function ComparisonCards({
+  comparedTypes,
+  month,
+}: {
+  comparedTypes: readonly ComparedType[];
+  month: YearMonth;
+}): ReactElement {
+  const { t } = useLingui();
+  const sides = useComparisonSides(comparedTypes);
+  const caption = useAnalysisText().describeRange('twelve-months', month);
+  if (sides.every(({ entryCount }) => entryCount === 0))
+    return <EmptyState title={t`No entries in these 12 months`} description={caption} />;
+  return (
+    <>
+      <MonthlyCountsCard sides={sides} month={month} caption={caption} />
+      <WeekdayComparisonCard sides={sides} caption={caption} />
+    </>
+  );
+}
+
 function Comparison({
   recordTypes,
   month,
@@ -33,8 +53,6 @@ function Comparison({
   recordTypes: readonly RecordType[];
   month: YearMonth;
 }): ReactElement {
-  const { t } = useLingui();
-  const { describeRange } = useAnalysisText();
   const request = { month, today: useToday(), weekStart: useWeekStart() };
   const query = useServiceQuery(
     ['comparison', recordTypes, request],
@@ -47,20 +65,9 @@ function Comparison({
       ),
     { keepsPreviousData: true },
   );
-  const sides = useComparisonSides(query.data);
-  const caption = describeRange('twelve-months', month);
   return (
-    <QueryView query={query} placeholder={<CardPlaceholders heights={[340, 240]} />}>
-      {() =>
-        sides.some(({ entryCount }) => entryCount > 0) ? (
-          <>
-            <MonthlyCountsCard sides={sides} month={month} caption={caption} />
-            <WeekdayComparisonCard sides={sides} caption={caption} />
-          </>
-        ) : (
-          <EmptyState title={t`No entries in these 12 months`} description={caption} />
-        )
-      }
+    <QueryView query={query} placeholder={<CardPlaceholders heights={[315, 225]} />}>
+      {(comparedTypes) => <ComparisonCards comparedTypes={comparedTypes} month={month} />}
     </QueryView>
   );
 }

@@ -7,6 +7,10 @@ import type { RecordType } from '@/domain/record-types/record-type';
 import type { TypeYear } from '@/services/analysis/load-type-year';
 import { useColors } from '@/ui/theme';
 
+export interface ComparedType extends TypeYear {
+  recordType: RecordType;
+}
+
 export interface ComparisonSide extends ComparisonSeries {
   name: string;
   entryCount: number;
@@ -14,15 +18,13 @@ export interface ComparisonSide extends ComparisonSeries {
 }
 
 /** The second side is dashed, and takes the text colour when both types have the same colour. */
-export function useComparisonSides(
-  typeYears: readonly (TypeYear & { recordType: RecordType })[] | undefined,
-): ComparisonSide[] {
+export function useComparisonSides(comparedTypes: readonly ComparedType[]): ComparisonSide[] {
   const { text } = useColors();
   return useMemo(
     () =>
-      typeYears?.map(({ recordType, monthlyCounts, distribution }, index) => {
+      comparedTypes.map(({ recordType, monthlyCounts, distribution }, index) => {
         const isSecond = index > 0;
-        const isColorTaken = isSecond && recordType.color === typeYears[0]?.recordType.color;
+        const isColorTaken = isSecond && recordType.color === comparedTypes[0]?.recordType.color;
         return {
           name: recordType.name,
           color: isColorTaken ? text : recordType.color,
@@ -31,7 +33,7 @@ export function useComparisonSides(
           entryCount: calculateSum(distribution.weekdayCounts),
           distribution,
         };
-      }) ?? [],
-    [typeYears, text],
+      }),
+    [comparedTypes, text],
   );
 }

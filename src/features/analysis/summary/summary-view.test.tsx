@@ -54,6 +54,19 @@ it('opens a type without entries in the selected month, at that month', async ()
   expect(await screen.findByText('0 times in February · 2 fewer than in January')).toBeOnTheScreen();
 });
 
+it('loads the summary again on Retry after a failed read', async () => {
+  const { database } = await openAnalysis(data);
+  await screen.findByText('By type');
+  await database.schema.alterTable('entries').renameTo('unreadableEntries').execute();
+  await press('Previous month');
+  await screen.findByText("This couldn't be loaded");
+  await database.schema.alterTable('unreadableEntries').renameTo('entries').execute();
+
+  await press('Retry');
+
+  expect(await screen.findByLabelText('Most logged, Walk')).toBeOnTheScreen();
+});
+
 it('does not load the chart view', async () => {
   const loadChartView = jest.fn();
 

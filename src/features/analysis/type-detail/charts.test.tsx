@@ -158,7 +158,7 @@ describe('heatmap', () => {
     await openTypeDetail(data);
     await tapLastWednesday(await drawChart(SUMMARY));
 
-    await press(/Open day/);
+    await press('Open day');
 
     expect(await screen.findByRole('heading', { name: /Wednesday, Jan 20/ })).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { layout } from '@/ui/layout';
@@ -22,11 +22,16 @@ interface FigureProps {
 }
 
 export function Figure({ label, value, notes = [], isLarge }: FigureProps): ReactElement {
+  const hasLargeFont = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const text = value?.text ?? '–';
   const emphasis = value && text.includes(value.emphasis) ? value.emphasis : text;
   const emphasisIndex = text.indexOf(emphasis);
   return (
-    <View accessible aria-label={[label, text, ...notes].join(', ')} style={styles.figure}>
+    <View
+      accessible
+      aria-label={[label, text, ...notes].join(', ')}
+      style={[styles.figure, hasLargeFont && styles.wideFigure]}
+    >
       <Text variant="caption" tone="secondaryText">
         {label}
       </Text>
@@ -62,6 +67,7 @@ export function FigureCard({ children }: { children: ReactNode }): ReactElement 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', columnGap: 0, rowGap: SPACING.lg },
   figure: { minWidth: '33.3%', flexShrink: 1, paddingEnd: SPACING.sm + 2, gap: 2 },
+  wideFigure: { minWidth: '50%' },
   emphasis: { fontSize: FONT_SIZE.heading, fontWeight: '700' },
   largeEmphasis: { fontSize: 36 },
 });

@@ -93,7 +93,7 @@ export function HeatmapCard({ color, typeMonth }: { color: string; typeMonth: Ty
       <View style={[layout.wrap, styles.footer]}>
         <Legend stepColors={stepColors} />
         {selectedDay && (
-          <Touchable onPress={openSelectedDay} style={styles.link}>
+          <Touchable aria-label={t`Open day`} onPress={openSelectedDay} style={styles.link}>
             <Text variant="label">{t`Open day`}</Text>
             <Icon name="chevron-right" size={20} />
           </Touchable>

@@ -29,7 +29,7 @@ export function RangeSection(props: RangeSectionProps): ReactElement {
   const { t } = useLingui();
   const { describeRange } = useAnalysisText();
   const options: Option<RangeKind>[] = [
-    { value: 'month', label: t`Month` },
+    { value: 'month', label: t({ message: 'Month', context: 'date range' }) },
     { value: 'twelve-months', label: t`12 months` },
     { value: 'all-time', label: t`All time` },
   ];
