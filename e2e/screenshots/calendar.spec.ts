@@ -2,7 +2,7 @@ import { tap } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('calendar', { scenario: 'demo' }, async (page, capture) => {
-  await page.getByText("New Year's Day").first().waitFor();
+  await page.getByText('New Year’s Day').first().waitFor();
   await capture('calendar');
   await tap(page, 'January 2027');
   await capture('month-picker');
@@ -31,7 +31,7 @@ defineScreenshots('day sheet', { scenario: 'demo' }, async (page, capture) => {
 defineScreenshots('empty calendar', { scenario: 'empty' }, (_, capture) => capture('calendar-empty'));
 
 defineScreenshots('crowded calendar', { scenario: 'crowded' }, async (page, capture) => {
-  await page.getByText("New Year's Day").first().waitFor();
+  await page.getByText('New Year’s Day').first().waitFor();
   await capture('calendar-crowded');
   await tap(page, /^Monday, January 18/);
   await capture('day-sheet-crowded');

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
-import { AnalysisTab } from '@/features/analysis/analysis-tab';
 import { CalendarScreen } from '@/features/calendar/calendar-screen';
 import { TypesScreen } from '@/features/record-types/types-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
@@ -12,13 +11,22 @@ import type { TabParamList } from '@/features/shared/routes';
 
 import { TabBar } from './tab-bar';
 
+// Analysis brings in the statistics libraries, which launch does not need.
+const AnalysisTab = lazy(async () => ({
+  default: (await import('@/features/analysis/analysis-tab')).AnalysisTab,
+}));
+
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function HomeScreen(): ReactElement {
   const { t } = useLingui();
   if (!useSettings().onboarded) return <SetupScreen />;
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ title: t`Calendar` }} />
       <Tabs.Screen name="Analysis" component={AnalysisTab} options={{ title: t`Analysis` }} />
       <Tabs.Screen name="Types" component={TypesScreen} options={{ title: t`Types` }} />

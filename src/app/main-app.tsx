@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { AppStateContext } from '@/features/shared/app-state';
+import { LoadError } from '@/features/shared/query-view';
 import { loadRecordTypes } from '@/services/record-types/load-record-types';
 import { loadSettings } from '@/services/settings/settings';
 
@@ -18,13 +19,12 @@ export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null 
   const { platform } = context;
   const queryClient = useQueryClient();
   const { today, timeZone } = useDeviceDay(platform);
-  const { data } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['appState'],
     queryFn: async () => ({
       settings: await loadSettings(context),
       recordTypes: await loadRecordTypes(context),
     }),
-    throwOnError: (_, query) => query.state.data === undefined,
   });
 
   useEffect(() => {
@@ -44,7 +44,13 @@ export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null 
   );
 
   const appState = useMemo(() => data && { ...data, context, today }, [data, context, today]);
-  if (!appState) return null;
+  if (!appState) {
+    return isError ? (
+      <AppFrame platform={platform} theme="system">
+        <LoadError onRetry={() => void refetch()} />
+      </AppFrame>
+    ) : null;
+  }
   return (
     <AppStateContext value={appState}>
       <AppFrame platform={platform} theme={appState.settings.theme}>

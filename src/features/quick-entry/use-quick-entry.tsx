@@ -44,9 +44,14 @@ export function useQuickEntry(date?: LocalDate): QuickEntryControls {
     [logCount, date],
   );
 
+  const clearErrors = (): void => {
+    log.reset();
+    undo.reset();
+  };
+
   const feedback = (
     <>
-      <WriteErrorNotice error={log.error ?? undo.error} />
+      <WriteErrorNotice error={log.error ?? undo.error} onDismiss={clearErrors} />
       {loggedEntry && loggedType && !log.error && (
         <UndoBar
           key={loggedEntry.id}
@@ -60,7 +65,7 @@ export function useQuickEntry(date?: LocalDate): QuickEntryControls {
           recordType={numberType}
           date={date ?? getToday(clock)}
           onLogged={(entry) => {
-            log.reset();
+            clearErrors();
             confirmEntry(entry);
           }}
           onDismiss={() => setNumberType(null)}

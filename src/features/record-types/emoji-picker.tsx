@@ -87,6 +87,8 @@ function EmojiSheet({ onDismiss, ...picker }: EmojiPickerProps & { onDismiss: ()
         <SearchField label={t`Search, or type an emoji`} value={query} onChangeText={setQuery} />
         <ScrollView
           horizontal
+          style={styles.tabs}
+          contentContainerStyle={styles.padded}
           role="tablist"
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
@@ -165,5 +167,6 @@ const styles = StyleSheet.create({
   emoji: { fontSize: 26 },
   padded: { paddingHorizontal: SPACING.lg },
   controls: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  tabs: { marginHorizontal: -SPACING.lg },
   tab: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, borderRadius: RADIUS.round },
 });

@@ -4,12 +4,19 @@ import type { ReactElement } from 'react';
 import { isStorageFullError } from '@/services/storage-full-error';
 import { Notice } from '@/ui/notice';
 
-export function WriteErrorNotice({ error }: { error: Error | null }): ReactElement | null {
+export function WriteErrorNotice({
+  error,
+  onDismiss,
+}: {
+  error: Error | null;
+  onDismiss?: () => void;
+}): ReactElement | null {
   const { t } = useLingui();
   if (!error) return null;
   return (
     <Notice
       tone="error"
+      action={onDismiss && { label: t`Close`, onPress: onDismiss }}
       title={t`Couldn't save`}
       description={
         isStorageFullError(error)

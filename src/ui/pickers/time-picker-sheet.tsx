@@ -1,7 +1,9 @@
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { TimePicker } from 'react-native-paper-dates';
+import { en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import { createLocalTime, getTimeParts, type LocalTime } from '@/domain/dates/local-time';
 import { useLocalization } from '@/i18n/localization-context';
@@ -19,9 +21,23 @@ interface TimePickerSheetProps {
 
 type TimePickerProps = ComponentProps<typeof TimePicker>;
 
+const PICKER_LOCALE = 'app';
+
+/** The library reads its labels from a registry. They come from the app's catalog, which has every language. */
+function registerPickerLabels(i18n: I18n): void {
+  registerTranslation(PICKER_LOCALE, {
+    ...en,
+    hour: i18n._(msg`Hour`),
+    minute: i18n._(msg`Minute`),
+    am: i18n._(msg({ message: 'AM', comment: 'Before noon on a 12-hour clock; at most 4 characters' })),
+    pm: i18n._(msg({ message: 'PM', comment: 'After noon on a 12-hour clock; at most 4 characters' })),
+  });
+}
+
 export function TimePickerSheet({ title, value, onSelect, onDismiss }: TimePickerSheetProps): ReactElement {
   const { t } = useLingui();
-  const { preferences } = useLocalization();
+  const { i18n, preferences } = useLocalization();
+  registerPickerLabels(i18n);
   const [time, setTime] = useState(getTimeParts(value));
   const [focusedPart, setFocusedPart] = useState<TimePickerProps['focused']>('hours');
   const [isTyping, setIsTyping] = useState(false);
@@ -39,10 +55,11 @@ export function TimePickerSheet({ title, value, onSelect, onDismiss }: TimePicke
   return (
     <ModalSheet title={title} onDismiss={onDismiss}>
       <SheetBody>
-        <View style={layout.center}>
+        {/* A clock face and HH:mm read left to right in every language. */}
+        <View style={[layout.center, { direction: 'ltr' }]}>
           <TimePicker
             {...time}
-            locale="en"
+            locale={PICKER_LOCALE}
             use24HourClock={preferences.uses24HourClock}
             inputType={isTyping ? 'keyboard' : 'picker'}
             focused={focusedPart}
