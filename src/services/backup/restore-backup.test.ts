@@ -150,6 +150,21 @@ describe('state of one phone', () => {
   });
 });
 
+it.each([
+  ['asks for notification permission when a reminder is pending', sample.reminders, 1],
+  [
+    'does not ask for notification permission when no reminder is pending',
+    [{ ...sample.reminders[0], repeat: 'none', state: 'fired' }],
+    0,
+  ],
+])('%s', async (_, reminders, promptCount) => {
+  const context = await createSampleContext({});
+
+  await restoreFile(context, await exportSample({ ...sample, reminders }));
+
+  expect(context.platform.notifications.promptCount).toBe(promptCount);
+});
+
 it('notifies the write listeners once', async () => {
   const context = await createSampleContext({});
   const listener = jest.fn();

@@ -39,6 +39,15 @@ async function addImagesToPhotoDirectory(
   return new Map(images.map((image) => [image.photoPath, image.newPhotoPath]));
 }
 
+/** On a new phone nothing has asked yet, and the restored reminders would fail. A refusal does not stop a restore. */
+async function requestPermissionForReminders(
+  { platform }: ServiceContext,
+  { data }: StagedBackup,
+): Promise<void> {
+  if (!data.reminders.some(({ state }) => state === 'scheduled' || state === 'failed')) return;
+  await runInBackground('request notification permission', () => platform.notifications.requestPermission());
+}
+
 /**
  * Replaces all stored data, and consumes the images of `backup`. The commit is the only step that changes what the
  * app shows. The old and the new photos both exist at that moment, so after a failure or a process death at any
@@ -50,6 +59,7 @@ export async function restoreBackup(
   options: ProgressOptions = {},
 ): Promise<void> {
   const deleteUnusedPhotos = (): Promise<void> => deleteUnusedRestorePhotos(context);
+  await requestPermissionForReminders(context, backup);
   // An earlier restore can have left its journal.
   await deleteUnusedPhotos();
   try {
