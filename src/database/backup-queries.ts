@@ -81,12 +81,10 @@ export async function findFirstEntryDateFrom(
   database: Database,
   minDate: LocalDate,
 ): Promise<LocalDate | null> {
-  const row = await database
+  const { firstDate } = await database
     .selectFrom('entries')
-    .select('startDate')
+    .select(({ fn }) => fn.min<LocalDate | null>('startDate').as('firstDate'))
     .where('startDate', '>=', minDate)
-    .orderBy('startDate')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.startDate ?? null;
+    .executeTakeFirstOrThrow();
+  return firstDate;
 }

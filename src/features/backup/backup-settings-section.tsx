@@ -11,13 +11,15 @@ import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { RADIUS, SPACING } from '@/ui/tokens';
 
 import { useFormatBackupTime } from './use-format-backup-time';
 
 export function BackupSettingsSection(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const { background } = useColors();
   const today = useToday();
   const { lastBackupAt } = useSettings();
   const formatBackupTime = useFormatBackupTime(useServiceContext().platform.clock);
@@ -38,10 +40,10 @@ export function BackupSettingsSection(): ReactElement {
           onPress={() => navigation.navigate('ExportBackup')}
         />
         {isDue && (
-          <View style={styles.hint}>
-            <Icon name="clock-alert-outline" size={22} />
+          <View style={[styles.hint, { backgroundColor: background }]}>
+            <Icon name="clock-alert-outline" size={18} />
             <Text
-              variant="detail"
+              variant="caption"
               style={layout.fill}
             >{t`A month or more of entries isn't in a backup yet.`}</Text>
           </View>
@@ -58,5 +60,12 @@ export function BackupSettingsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.md },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.field,
+  },
 });

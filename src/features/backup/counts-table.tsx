@@ -6,7 +6,6 @@ import { Divider } from 'react-native-paper';
 import type { BackupCounts } from '@/domain/backup/backup-manifest';
 import { useFormat } from '@/i18n/localization-context';
 import { Icon } from '@/ui/icon';
-import { layout } from '@/ui/layout';
 import { COMPACT_FONT_SCALE, Text, type TextProps } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 
@@ -56,7 +55,7 @@ export function CountsTable({ counts, currentCounts }: CountsTableProps): ReactE
             {index > 0 && <Divider />}
             <View accessible role="group" aria-label={label} style={styles.row}>
               <Icon name={icon} size={22} />
-              <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={layout.fill}>
+              <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
                 {title}
               </Text>
               {currentCount && <Cell tone="secondaryText">{currentCount}</Cell>}
@@ -70,7 +69,8 @@ export function CountsTable({ counts, currentCounts }: CountsTableProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  cell: { width: 88, alignItems: 'flex-end' },
+  header: { flexDirection: 'row', justifyContent: 'flex-end' },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginStart: SPACING.md },
+  cell: { width: 90, alignItems: 'flex-end' },
 });

@@ -84,9 +84,6 @@ export function ExportBackupScreen({ navigation }: RootScreenProps<'ExportBackup
       banner={error && <ExportErrorNotice error={error} />}
       footer={<Button size="large" label={t`Create backup file`} onPress={exportBackup} />}
     >
-      <RowGroup footnote={t`The file also holds your goals, reminders, imported events and settings.`}>
-        <CountsTable counts={counts} />
-      </RowGroup>
       <RowGroup
         footnote={
           hasPassword
@@ -104,7 +101,7 @@ export function ExportBackupScreen({ navigation }: RootScreenProps<'ExportBackup
         {hasPassword && (
           <View style={[layout.stack, styles.fields]}>
             <PasswordField
-              autoFocus
+              autoFocus={password === ''}
               label={t`Password`}
               autoComplete="new-password"
               value={password}
@@ -121,6 +118,12 @@ export function ExportBackupScreen({ navigation }: RootScreenProps<'ExportBackup
             />
           </View>
         )}
+      </RowGroup>
+      <RowGroup
+        title={t`In the backup`}
+        footnote={t`It also holds your goals, reminders, imported events and settings.`}
+      >
+        <CountsTable counts={counts} />
       </RowGroup>
       <DiscardGuard hasChanges={hasPassword && password !== ''} isFinished={false} />
     </Screen>

@@ -1,18 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { InvalidBackupError } from '@/domain/backup/backup-errors';
-import type { BackupCounts } from '@/domain/backup/backup-manifest';
-import type { Clock } from '@/platform/clock';
-import type { BackupFile } from '@/services/backup/pick-backup-file';
-import type { StagedBackup } from '@/services/backup/stage-backup';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { type Action, EmptyState } from '@/ui/empty-state';
+import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { ProgressState } from '@/ui/progress-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -20,140 +14,23 @@ import { SPACING } from '@/ui/tokens';
 
 import { CountsTable } from './counts-table';
 import { INVALID_BACKUP_CAUSES, useStorageAdvice } from './failure-messages';
-import { FileHeading } from './file-heading';
-import { PasswordField } from './password-field';
-import { useFormatBackupTime } from './use-format-backup-time';
-import type { RestoreFlow } from './use-restore-flow';
+import { PasswordStep } from './password-step';
+import { PreviewStep } from './preview-step';
+import { type StepProps, StepScreen } from './step-screen';
 
-export interface RestoreStepsProps {
-  flow: RestoreFlow;
-  clock: Clock;
-  /** Undefined when the current data cannot be read. */
-  currentCounts?: BackupCounts;
-  /** True on the recovery screen, which has no navigator and moves the unreadable database aside. */
-  isRecovery?: boolean;
-  onDone: () => void;
-}
-
-function StepScreen({
-  isRecovery,
-  ...props
-}: {
-  isRecovery?: boolean;
-  footer?: ReactNode;
-  children: ReactNode;
-}): ReactElement {
+function FailureStep({ error, ...props }: StepProps & { error: Error }): ReactElement {
+  const { flow, isRecovery } = props;
   const { t } = useLingui();
-  return <Screen title={t`Restore backup`} backButton={isRecovery ? undefined : 'back'} {...props} />;
-}
-
-function StepActions({ flow, ...action }: Action & { flow: RestoreFlow }): ReactElement {
-  const { t } = useLingui();
-  return (
-    <>
-      <Button size="large" isLoading={flow.isPicking} {...action} />
-      <Button variant="text" label={t`Cancel`} onPress={flow.cancel} />
-    </>
-  );
-}
-
-function PasswordStep({
-  flow,
-  isRecovery,
-  file,
-  rejectedPassword,
-}: RestoreStepsProps & { file: BackupFile; rejectedPassword: string | null }): ReactElement {
-  const { t } = useLingui();
-  const [password, setPassword] = useState(rejectedPassword ?? '');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const submit = (): void => (password === '' ? setIsSubmitted(true) : flow.checkFile(file, password));
-  const emptyError = isSubmitted && password === '' ? t`Enter a password.` : null;
-  return (
-    <StepScreen
-      isRecovery={isRecovery}
-      footer={<StepActions flow={flow} label={t`Open backup`} onPress={submit} />}
-    >
-      <Card>
-        <FileHeading icon="lock-outline" title={t`This backup has a password`} fileName={file.name} />
-        <PasswordField
-          autoFocus
-          label={t`Password`}
-          autoComplete="current-password"
-          value={password}
-          error={password === rejectedPassword ? t`Wrong password. Try again.` : emptyError}
-          onChangeText={setPassword}
-          onSubmitEditing={submit}
-        />
-      </Card>
-    </StepScreen>
-  );
-}
-
-function PreviewStep({
-  flow,
-  clock,
-  currentCounts,
-  isRecovery,
-  file,
-  backup,
-}: RestoreStepsProps & { file: BackupFile; backup: StagedBackup }): ReactElement {
-  const { t } = useLingui();
-  const formatBackupTime = useFormatBackupTime(clock);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { exportedAt, counts } = backup.manifest;
-  const hasCurrentData = currentCounts?.types !== 0;
-  const restore = (): void => flow.restoreFile(file, backup);
-  const consequence = isRecovery
-    ? t`The data that can't be opened and its photos are kept on this phone under another name.`
-    : t`Anything that isn't in the backup will be deleted. This can't be undone.`;
-  return (
-    <StepScreen
-      isRecovery={isRecovery}
-      footer={
-        <StepActions
-          flow={flow}
-          label={t`Restore`}
-          onPress={hasCurrentData ? () => setIsConfirming(true) : restore}
-        />
-      }
-    >
-      <Card>
-        <FileHeading icon="folder-zip-outline" title={formatBackupTime(exportedAt)} fileName={file.name} />
-        <CountsTable counts={counts} currentCounts={currentCounts} />
-      </Card>
-      {hasCurrentData && <Notice title={t`This replaces all data on this phone`} description={consequence} />}
-      {isConfirming && (
-        <ConfirmDialog
-          title={t`Replace all data?`}
-          description={consequence}
-          confirmLabel={t`Replace`}
-          onConfirm={restore}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </StepScreen>
-  );
-}
-
-function FailureStep({ flow, isRecovery, error }: RestoreStepsProps & { error: Error }): ReactElement {
-  const { t } = useLingui();
-  const storageAdvice = useStorageAdvice(error);
+  const advice = useStorageAdvice(error) ?? t`Keep the backup file and try again.`;
   const isInvalid = error instanceof InvalidBackupError;
-  // A recovery moves the database aside before it can fail.
+  // A recovery moves the database aside before it writes.
   const isDataUnchanged = !(isRecovery && flow.state.step === 'restore-failed');
   return (
-    <StepScreen
-      isRecovery={isRecovery}
-      footer={<StepActions flow={flow} label={t`Choose file`} onPress={flow.pickFile} />}
-    >
+    <StepScreen {...props} action={{ label: t`Choose file`, onPress: flow.pickFile }}>
       <EmptyState
         icon={isInvalid ? 'file-alert-outline' : 'alert-circle-outline'}
         title={isInvalid ? t`Invalid backup file` : t`Couldn't restore the backup`}
-        description={
-          isInvalid
-            ? t(INVALID_BACKUP_CAUSES[error.reason])
-            : (storageAdvice ?? t`Keep the backup file and try again.`)
-        }
+        description={isInvalid ? t(INVALID_BACKUP_CAUSES[error.reason]) : advice}
       >
         {isDataUnchanged && (
           <Text variant="detail" style={layout.centerText}>{t`Your data is unchanged.`}</Text>
@@ -163,11 +40,10 @@ function FailureStep({ flow, isRecovery, error }: RestoreStepsProps & { error: E
   );
 }
 
-/** Every step after the start, which each screen draws itself. */
-export function RestoreSteps(props: RestoreStepsProps): ReactElement | null {
+/** Every step after the start, which the restore screen and the recovery screen each draw themselves. */
+export function RestoreSteps({ onDone, ...props }: StepProps & { onDone: () => void }): ReactElement | null {
   const { t } = useLingui();
-  const { flow, isRecovery, onDone } = props;
-  const { state } = flow;
+  const { state, ratio, cancel } = props.flow;
   switch (state.step) {
     case 'start':
       return null;
@@ -175,19 +51,20 @@ export function RestoreSteps(props: RestoreStepsProps): ReactElement | null {
       return <PasswordStep {...props} {...state} />;
     case 'checking':
       return (
-        <StepScreen isRecovery={isRecovery}>
-          <ProgressState title={t`Checking the backup…`} ratio={flow.ratio} onCancel={flow.cancel} />
+        <StepScreen {...props}>
+          <ProgressState title={t`Checking the backup…`} ratio={ratio} onCancel={cancel} />
         </StepScreen>
       );
     case 'preview':
       return <PreviewStep {...props} {...state} />;
     case 'restoring':
+      // Cancelling a recovery would leave an empty database.
       return (
-        <StepScreen isRecovery={isRecovery}>
+        <StepScreen {...props}>
           <ProgressState
             title={t`Restoring…`}
-            ratio={flow.ratio}
-            onCancel={isRecovery ? undefined : flow.cancel}
+            ratio={ratio}
+            onCancel={props.isRecovery ? undefined : cancel}
           />
         </StepScreen>
       );
