@@ -88,7 +88,7 @@ function TypeForm({ storedType, goal = null, entryCount = 0 }: TypeFormProps): R
       actions={<Button size="compact" label={t`Save`} onPress={saveType} />}
       banner={
         isBlocked ? (
-          <Notice tone="error" title={t`Check the fields marked in red.`} />
+          <Notice tone="error" title={t`Check the marked fields.`} />
         ) : (
           writeError && <WriteErrorNotice error={writeError} />
         )
