@@ -28,7 +28,7 @@ async function chooseFile(page: Page, name: string, content: string | Uint8Array
     await fileChooser
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
   await page.waitForTimeout(500);
-  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+  await page.getByText('Reading the file…').waitFor({ state: 'detached' });
 }
 
 defineScreenshots('import entries', { scenario: 'demo' }, async (page, capture) => {
