@@ -23,7 +23,7 @@ async function openFromSettings(page: Page, rowName: RegExp) {
 
 async function chooseFile(page: Page, name: string, content: string | Uint8Array) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tap(page, /^Choose (a|another) file$/);
+  await tap(page, /^Choose (another )?file$/);
   await (
     await fileChooser
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });

@@ -12,7 +12,7 @@ const history = {
 
 async function openExport(data) {
   const context = await renderApp(data);
-  await press(/Settings/, 'tab');
+  await press('Settings', 'tab');
   await press(/^Export CSV/);
   return context.platform;
 }

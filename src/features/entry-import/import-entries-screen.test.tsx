@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { orderOldestFirst, selectEntries } from '@/database/entry-repository';
 import { buildEntry, buildRecordType } from '@test/builders';
 import { createZipBytes, joinLines, LOOP_EXPORT_FILES } from '@test/import-support';
-import { press, renderApp } from '@test/render-app';
+import { press, pressTwice, renderApp } from '@test/render-app';
 
 const DAYLIO_CSV = joinLines(
   'full_date,date,weekday,time,mood,activities,note_title,note',
@@ -12,7 +12,7 @@ const DAYLIO_CSV = joinLines(
 
 async function openImport(data = {}) {
   const context = await renderApp(data);
-  await press(/Settings/, 'tab');
+  await press('Settings', 'tab');
   await press(/^Import entries/);
   return context;
 }
@@ -20,7 +20,7 @@ async function openImport(data = {}) {
 async function chooseFile(content, data = {}) {
   const context = await openImport(data);
   context.platform.documentPicker.setNextDocument('export.csv', content);
-  await press('Choose a file');
+  await press('Choose file');
   return context;
 }
 
@@ -40,11 +40,20 @@ it('shows the imported entries in the calendar', async () => {
   await press('Import');
   await screen.findByText('3 entries imported');
   await press('Done');
-  await press(/Calendar/, 'tab');
+  await press('Calendar', 'tab');
 
   expect(
     await screen.findByRole('button', { name: /^Wednesday, January 20, 2027.*Mood: good/ }),
   ).toBeOnTheScreen();
+});
+
+it('imports once after two fast taps', async () => {
+  const context = await chooseFile(DAYLIO_CSV);
+
+  await pressTwice(await screen.findByRole('button', { name: 'Import' }));
+
+  expect(await screen.findByText('3 entries imported')).toBeOnTheScreen();
+  expect(await listEntries(context)).toHaveLength(3);
 });
 
 it('previews a Loop archive with its archived habit and its left-out note', async () => {

@@ -29,7 +29,7 @@ export function ImportEntriesScreen({ navigation }: RootScreenProps<'ImportEntri
           footer={
             <Button
               size="large"
-              label={step.readError ? otherFileLabel : t`Choose a file`}
+              label={step.readError ? otherFileLabel : t`Choose file`}
               onPress={chooseFile}
             />
           }
