@@ -76,7 +76,8 @@ export function simulateSeries(options: SimulationOptions): DailySeries[] {
 
   return Array.from({ length: typeCount }, (_, typeIndex): DailySeries => {
     const kind = hasNumberTypes && typeIndex % 3 === 2 ? 'number' : 'count';
-    const rate = (effectLagDays === undefined ? undefined : EFFECT_RATES[typeIndex]) ?? drawUniform(random, 0.1, 0.5);
+    const rate =
+      (effectLagDays === undefined ? undefined : EFFECT_RATES[typeIndex]) ?? drawUniform(random, 0.1, 0.5);
     const startDay = random() < 0.4 ? lateStartDay : 0;
     const valuesByDate = new Map<LocalDate, number>();
     let previousDeviation = 0;

@@ -20,7 +20,10 @@ interface PairedObservation extends DayObservation {
 }
 
 /** The target's days for which the source is known `lagDays` earlier. */
-function listPairedObservations({ source, target, lagDays }: Hypothesis, dayWeights: DayWeights): PairedObservation[] {
+function listPairedObservations(
+  { source, target, lagDays }: Hypothesis,
+  dayWeights: DayWeights,
+): PairedObservation[] {
   return listBaselineObservations(target, dayWeights).flatMap(({ day, outcome, weight, columns, values }) => {
     const sourceScore = source.scores[day - lagDays] ?? null;
     const sourceWeight = lagDays === 0 ? 1 : (dayWeights.cautious[day - lagDays] ?? 0);
@@ -42,7 +45,11 @@ function listAutocorrelations(residuals: readonly number[]): number[] {
  * gives it for autocorrelation that the model left in both series. Fitting the baseline inflates it by about
  * `parameterRatio`, and more when the source comes in runs. The two estimates overlap, so the larger applies.
  */
-function calculateInflation(sourceResiduals: readonly number[], targetResiduals: readonly number[], parameterRatio: number): number {
+function calculateInflation(
+  sourceResiduals: readonly number[],
+  targetResiduals: readonly number[],
+  parameterRatio: number,
+): number {
   const sourceCorrelations = listAutocorrelations(sourceResiduals);
   const bartlettExcess = 2 * sumLaggedProducts(sourceCorrelations, listAutocorrelations(targetResiduals), 0);
   const fittingExcess = parameterRatio * (1 + 2 * Math.max(sourceCorrelations[0] ?? 0, 0));

@@ -44,7 +44,10 @@ describe('a real effect', () => {
   it('is reported for two types that always occur together', () => {
     const walk = drawCounts('walk', () => 0.3);
 
-    const patterns = findPatterns([walk, { ...walk, typeId: 'stretching' }, drawCounts('coffee', () => 0.2)], TODAY);
+    const patterns = findPatterns(
+      [walk, { ...walk, typeId: 'stretching' }, drawCounts('coffee', () => 0.2)],
+      TODAY,
+    );
 
     expect(patterns).toMatchObject([{ sourceTypeId: 'walk', targetTypeId: 'stretching', lagDays: 0 }]);
   });
@@ -58,7 +61,10 @@ describe('a real effect', () => {
 
   it('is reported for a number target that has a trend', () => {
     const pizza = drawCounts('pizza', () => 0.3);
-    const weight = buildNumbers('weight', (date, day) => 70 - day / 200 + Number(isLoggedBefore(pizza, date, 1)) + drawNormal(random) / 2);
+    const weight = buildNumbers(
+      'weight',
+      (date, day) => 70 - day / 200 + Number(isLoggedBefore(pizza, date, 1)) + drawNormal(random) / 2,
+    );
 
     expect(findPatterns([pizza, weight], TODAY)).toMatchObject([
       { targetTypeId: 'weight', lagDays: 1, direction: 'higher', targetMeasure: 'amount' },
@@ -67,7 +73,9 @@ describe('a real effect', () => {
 
   it('is reported for a number source, with the value that splits its days', () => {
     const sleep = buildNumbers('sleep', () => (random() < 0.6 ? 8 : 6));
-    const headache = drawCounts('headache', (date) => (sleep.valuesByDate.get(addDays(date, -1)) === 6 ? 0.5 : 0.08));
+    const headache = drawCounts('headache', (date) =>
+      sleep.valuesByDate.get(addDays(date, -1)) === 6 ? 0.5 : 0.08,
+    );
 
     expect(findPatterns([sleep, headache], TODAY)).toMatchObject([
       { sourceTypeId: 'sleep', direction: 'lower', sourceThreshold: 6 },
@@ -76,9 +84,13 @@ describe('a real effect', () => {
 
   it('is reported for the count of a type that is logged every day', () => {
     const coffee = { ...buildNumbers('coffee', () => (random() < 0.5 ? 4 : 2)), kind: 'count' };
-    const headache = drawCounts('headache', (date) => (coffee.valuesByDate.get(addDays(date, -1)) === 4 ? 0.5 : 0.08));
+    const headache = drawCounts('headache', (date) =>
+      coffee.valuesByDate.get(addDays(date, -1)) === 4 ? 0.5 : 0.08,
+    );
 
-    expect(findPatterns([coffee, headache], TODAY)).toMatchObject([{ sourceTypeId: 'coffee', sourceThreshold: 2 }]);
+    expect(findPatterns([coffee, headache], TODAY)).toMatchObject([
+      { sourceTypeId: 'coffee', sourceThreshold: 2 },
+    ]);
   });
 
   it('comes with the days behind both rates', () => {
@@ -103,23 +115,43 @@ describe('no pattern is reported', () => {
   });
 
   it('for types that become more common together', () => {
-    expect(findPatterns(drawTypes(3, (_, day) => 0.05 + day / 450), TODAY)).toEqual([]);
+    expect(
+      findPatterns(
+        drawTypes(3, (_, day) => 0.05 + day / 450),
+        TODAY,
+      ),
+    ).toEqual([]);
   });
 
   it('for types that start on the same day', () => {
-    expect(findPatterns(drawTypes(3, (_, day) => (day > 200 ? 0.6 : 0)), TODAY)).toEqual([]);
+    expect(
+      findPatterns(
+        drawTypes(3, (_, day) => (day > 200 ? 0.6 : 0)),
+        TODAY,
+      ),
+    ).toEqual([]);
   });
 
   it.each([3, 12])('for %i types when 40% of days were skipped', (typeCount) => {
     const isSkipped = DATES.map(() => random() < 0.4);
 
-    expect(findPatterns(drawTypes(typeCount, (_, day) => (isSkipped[day] ? 0 : 0.6)), TODAY)).toEqual([]);
+    expect(
+      findPatterns(
+        drawTypes(typeCount, (_, day) => (isSkipped[day] ? 0 : 0.6)),
+        TODAY,
+      ),
+    ).toEqual([]);
   });
 
   it('for two daily types that are skipped on the same days', () => {
     const isSkipped = DATES.map(() => random() < 0.15);
 
-    expect(findPatterns(drawTypes(2, (_, day) => Number(!isSkipped[day])), TODAY)).toEqual([]);
+    expect(
+      findPatterns(
+        drawTypes(2, (_, day) => Number(!isSkipped[day])),
+        TODAY,
+      ),
+    ).toEqual([]);
   });
 
   it('for two long periods that overlap', () => {
@@ -140,7 +172,9 @@ describe('no pattern is reported', () => {
 
   it('for a number that is only measured on the days of another type', () => {
     const gym = drawCounts('gym', () => 0.4);
-    const weight = buildNumbers('weight', (date) => (gym.valuesByDate.has(date) ? 70 + drawNormal(random) : null));
+    const weight = buildNumbers('weight', (date) =>
+      gym.valuesByDate.has(date) ? 70 + drawNormal(random) : null,
+    );
 
     expect(findPatterns([gym, weight], TODAY)).toEqual([]);
   });
@@ -156,8 +190,14 @@ describe('no pattern is reported', () => {
 });
 
 it('returns finite figures and one pattern per pair for any input', () => {
-  const arbitraryValues = fc.array(fc.option(fc.integer({ min: 0, max: 3 })), { minLength: 1, maxLength: 40 });
-  const arbitraryType = fc.record({ kind: fc.constantFrom('count', 'number'), repeatedValues: arbitraryValues });
+  const arbitraryValues = fc.array(fc.option(fc.integer({ min: 0, max: 3 })), {
+    minLength: 1,
+    maxLength: 40,
+  });
+  const arbitraryType = fc.record({
+    kind: fc.constantFrom('count', 'number'),
+    repeatedValues: arbitraryValues,
+  });
   fc.assert(
     fc.property(fc.array(arbitraryType, { maxLength: 4 }), (types) => {
       const series = types.map(({ kind, repeatedValues }, index) => ({
@@ -167,9 +207,13 @@ it('returns finite figures and one pattern per pair for any input', () => {
 
       const patterns = findPatterns(series, TODAY);
 
-      const pairs = patterns.map(({ sourceTypeId, targetTypeId }) => [sourceTypeId, targetTypeId].sort().join());
+      const pairs = patterns.map(({ sourceTypeId, targetTypeId }) =>
+        [sourceTypeId, targetTypeId].sort().join(),
+      );
       expect(new Set(pairs).size).toBe(patterns.length);
-      expect(patterns.every(({ exposed, unexposed }) => Number.isFinite(exposed.mean - unexposed.mean))).toBe(true);
+      expect(patterns.every(({ exposed, unexposed }) => Number.isFinite(exposed.mean - unexposed.mean))).toBe(
+        true,
+      );
     }),
     { numRuns: 30 },
   );

@@ -13,7 +13,13 @@ import {
   type Pattern,
   type PatternReport,
 } from './pattern';
-import { addResiduals, type Candidate, listScreeningWeights, type ScreenedVariable, screenPair } from './screening';
+import {
+  addResiduals,
+  type Candidate,
+  listScreeningWeights,
+  type ScreenedVariable,
+  screenPair,
+} from './screening';
 import { createTimeline, createVariable, type Timeline } from './timeline';
 
 export type { DailySeries, Pattern } from './pattern';

@@ -2,7 +2,10 @@ import { markTrackedDays } from './pauses';
 
 /** "x" is a day with an entry. The result shows an untracked day as "_". */
 function markDays(days, minPauseDays) {
-  const isTracked = markTrackedDays([...days].map((day) => day === 'x'), minPauseDays);
+  const isTracked = markTrackedDays(
+    [...days].map((day) => day === 'x'),
+    minPauseDays,
+  );
   return [...days].map((day, index) => (isTracked[index] ? day : '_')).join('');
 }
 

@@ -39,7 +39,9 @@ it('attaches a reminder to the latest entry, and creates no entry', async () => 
 
   await screen.findByRole('button', { name: /^Reminder, Scheduled, Sun, Jan 31/ });
   expect(await listReminders(context.database)).toMatchObject([{ entryId: entries[4].id }]);
-  expect(await listEntriesInRange(context.database, { startDate: '2026-01-01', endDate: MAX_DATE })).toEqual(entries);
+  expect(await listEntriesInRange(context.database, { startDate: '2026-01-01', endDate: MAX_DATE })).toEqual(
+    entries,
+  );
 });
 
 it('offers the settings when notification permission is denied', async () => {

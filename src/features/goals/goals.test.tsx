@@ -10,7 +10,16 @@ const walk = buildRecordType({ name: 'Walk' });
 function buildWalkData(goalOverrides, dates) {
   return {
     recordTypes: [walk],
-    goals: [{ typeId: walk.id, comparison: 'at-least', metric: 'count', target: 2, interval: 'week', ...goalOverrides }],
+    goals: [
+      {
+        typeId: walk.id,
+        comparison: 'at-least',
+        metric: 'count',
+        target: 2,
+        interval: 'week',
+        ...goalOverrides,
+      },
+    ],
     entries: dates.map((date) => buildEntry(walk, date)),
   };
 }
@@ -42,7 +51,9 @@ describe('type editor', () => {
     await press('Save');
 
     await waitFor(async () =>
-      expect(await listGoals(context.database)).toMatchObject([{ comparison: 'at-most', metric: 'total', target: 2.5, interval: 'day' }]),
+      expect(await listGoals(context.database)).toMatchObject([
+        { comparison: 'at-most', metric: 'total', target: 2.5, interval: 'day' },
+      ]),
     );
   });
 

@@ -46,7 +46,9 @@ it('states a pattern with both rates and their day counts', async () => {
 });
 
 it('gives averages with their unit for a number type', async () => {
-  const sleepEntries = PAST_DATES.map((date) => buildEntry(sleep, date, { value: WINE_DATES.includes(date) ? 6.5 : 8 }));
+  const sleepEntries = PAST_DATES.map((date) =>
+    buildEntry(sleep, date, { value: WINE_DATES.includes(date) ? 6.5 : 8 }),
+  );
   await openPatterns({ recordTypes: [wine, sleep], entries: [...wineEntries, ...sleepEntries] });
 
   expect(await findText('Sleep is lower on days with Wine')).toBeVisible();
@@ -65,7 +67,10 @@ it('leads from a pattern to the sheet of one of its days', async () => {
 });
 
 it('says what a type still needs when there are not enough entries', async () => {
-  await openPatterns({ recordTypes: [wine, headache], entries: [...wineEntries, buildEntry(headache, TODAY)] });
+  await openPatterns({
+    recordTypes: [wine, headache],
+    entries: [...wineEntries, buildEntry(headache, TODAY)],
+  });
 
   expect(await findText('Not enough entries yet')).toBeVisible();
   expect(screen.getByText('Needs 7 more days')).toBeVisible();

@@ -13,7 +13,15 @@ function buildCycle(cycleDays, lastDate) {
 }
 
 function buildReminder(entry, overrides) {
-  return { id: `reminder ${entry.id}`, entryId: entry.id, fireAt: '2027-01-02T09:00', repeat: 'none', notificationId: null, state: 'fired', ...overrides };
+  return {
+    id: `reminder ${entry.id}`,
+    entryId: entry.id,
+    fireAt: '2027-01-02T09:00',
+    repeat: 'none',
+    notificationId: null,
+    state: 'fired',
+    ...overrides,
+  };
 }
 
 describe('loadComingUp', () => {
@@ -24,7 +32,10 @@ describe('loadComingUp', () => {
       entries: cycles.flatMap(({ entries }) => entries),
     });
 
-    expect(await loadComingUp(context)).toMatchObject([{ expectedDate: '2027-01-17' }, { expectedDate: '2027-01-31' }]);
+    expect(await loadComingUp(context)).toMatchObject([
+      { expectedDate: '2027-01-17' },
+      { expectedDate: '2027-01-31' },
+    ]);
   });
 
   it('leaves out a cycle that is due in more than 30 days', async () => {
@@ -35,12 +46,17 @@ describe('loadComingUp', () => {
     const cycle = buildCycle(30, '2027-01-01');
     const context = await createTestContext({ ...cycle, reminders: [buildReminder(cycle.entries[4])] });
 
-    expect(await loadComingUp(context)).toMatchObject([{ nextReminder: null, availableEntryId: cycle.entries[3].id }]);
+    expect(await loadComingUp(context)).toMatchObject([
+      { nextReminder: null, availableEntryId: cycle.entries[3].id },
+    ]);
   });
 
   it('offers no entry when each has a reminder', async () => {
     const cycle = buildCycle(30, '2027-01-01');
-    const context = await createTestContext({ ...cycle, reminders: cycle.entries.map((entry) => buildReminder(entry)) });
+    const context = await createTestContext({
+      ...cycle,
+      reminders: cycle.entries.map((entry) => buildReminder(entry)),
+    });
 
     expect(await loadComingUp(context)).toMatchObject([{ availableEntryId: null }]);
   });

@@ -10,7 +10,10 @@ it.each([
   ['starts before the window', '2026-01-01', '2026-01-24'],
   ['ends after today', '2027-01-19', '2027-02-10'],
 ])('counts only the days in the window of a period that %s', async (_, startDate, endDate) => {
-  const context = await createTestContext({ recordTypes: [trip], entries: [buildEntry(trip, startDate, { endDate })] });
+  const context = await createTestContext({
+    recordTypes: [trip],
+    entries: [buildEntry(trip, startDate, { endDate })],
+  });
 
   const { sparseTypes } = await loadPatternReport(context);
 
