@@ -41,3 +41,12 @@ defineScreenshots('goal', { scenario: 'demo' }, async (page, capture) => {
   await page.getByText('At least 5 times a week').waitFor();
   await capture('goal-card');
 });
+
+defineScreenshots('goal fields', { scenario: 'demo' }, async (page, capture) => {
+  await tap(page, 'Types', 'tab');
+  await tap(page, /^Weight, Number/);
+  await tap(page, 'Edit type');
+  await tap(page, /^Goal/, 'switch');
+  await tap(page, 'Sum', 'radio');
+  await capture('goal-fields', { isLongPage: true });
+});

@@ -52,7 +52,7 @@ export function PatternCard(props: PatternWithTypes): ReactElement {
       <GroupFigure {...props} group="exposed" />
       <GroupFigure {...props} group="unexposed" />
       <View style={[layout.wrap, styles.footer]}>
-        <Text variant="caption" tone="secondaryText">{t`Last 12 months`}</Text>
+        <Text variant="caption" tone="secondaryText" style={styles.period}>{t`Last 12 months`}</Text>
         <Button
           variant="text"
           label={buttonLabel}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.round,
   },
-  footer: { justifyContent: 'space-between', marginTop: -SPACING.sm },
+  footer: { justifyContent: 'space-between', marginTop: -SPACING.sm, rowGap: 0 },
+  period: { paddingVertical: SPACING.sm },
   button: { paddingHorizontal: 0 },
 });

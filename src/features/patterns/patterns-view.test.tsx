@@ -73,7 +73,7 @@ it('says what a type still needs when there are not enough entries', async () =>
   });
 
   expect(await findText('Not enough entries yet')).toBeVisible();
-  expect(screen.getByText('Needs 7 more days')).toBeVisible();
+  expect(screen.getByText('Log on 7 more days')).toBeVisible();
 });
 
 it('says that there is no clear pattern in unrelated entries', async () => {
