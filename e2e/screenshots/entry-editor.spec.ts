@@ -8,7 +8,10 @@ const LONG_PAGE = { isLongPage: true };
 async function openEntry(page: Page, entryName: RegExp) {
   await tap(page, /^Thursday, January 21/);
   await tap(page, entryName);
-  await page.getByRole('heading', { name: /entry$/ }).last().waitFor();
+  await page
+    .getByRole('heading', { name: /entry$/ })
+    .last()
+    .waitFor();
 }
 
 async function openReminders(page: Page) {
@@ -35,17 +38,21 @@ defineScreenshots('entry editor', { scenario: 'demo' }, async (page, capture) =>
   await capture('editor-delete');
 });
 
-defineScreenshots('entry editor, denied', { scenario: 'single', deny: 'notifications,camera' }, async (page, capture) => {
-  await openEntry(page, /^Detailed/);
-  await tap(page, 'Save');
-  await capture('editor-new');
-  await tap(page, 'Walk');
-  await tap(page, 'Reminder', 'switch');
-  await tap(page, 'Save');
-  await page.getByText('Failed').waitFor();
-  await tap(page, 'Camera');
-  await capture('editor-denied', LONG_PAGE);
-});
+defineScreenshots(
+  'entry editor, denied',
+  { scenario: 'single', deny: 'notifications,camera' },
+  async (page, capture) => {
+    await openEntry(page, /^Detailed/);
+    await tap(page, 'Save');
+    await capture('editor-new');
+    await tap(page, 'Walk');
+    await tap(page, 'Reminder', 'switch');
+    await tap(page, 'Save');
+    await page.getByText('Failed').waitFor();
+    await tap(page, 'Camera');
+    await capture('editor-denied', LONG_PAGE);
+  },
+);
 
 defineScreenshots('entry editor, crowded', { scenario: 'crowded', fail: 'writes' }, async (page, capture) => {
   await openEntry(page, /^Evening physiotherapy round 10,/);

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import {
   type EntryDraft,
+  type EntryDraftErrors,
   type EntryInput,
   type EntryValidationResult,
   hasDraftChanged,
@@ -12,17 +14,19 @@ import type { Reminder } from '@/domain/reminders/reminder';
 import { NotificationPermissionBanner } from '@/features/reminders/notification-permission-banner';
 import { useRecordType, useRecordTypes, useServiceContext } from '@/features/shared/app-state';
 import { DiscardGuard } from '@/features/shared/discard-guard';
-import { useSubmission } from '@/features/shared/use-service-mutation';
+import { useServiceMutation, useSubmission } from '@/features/shared/use-service-mutation';
 import { WriteErrorNotice } from '@/features/shared/write-error-notice';
 import { useLocalization } from '@/i18n/localization-context';
 import { deleteEntry } from '@/services/entries/delete-entry';
 import { saveEntry } from '@/services/entries/save-entry';
+import { pickPhoto } from '@/services/photos/pick-photo';
 import { getZonedNow } from '@/services/reminders/zoned-now';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { Screen } from '@/ui/screen';
-import { FieldError } from '@/ui/text-field';
+import { layout } from '@/ui/layout';
+import { ScreenFrame, ScreenHeader } from '@/ui/screen';
+import { SPACING } from '@/ui/tokens';
 import { ValueField } from '@/ui/value-field';
 
 import { MemoField } from './memo-field';
@@ -58,6 +62,8 @@ export function EntryForm({
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const recordType = useRecordType(draft.typeId ?? undefined);
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const memoOffset = useRef(0);
 
   const save = useSubmission(
     (context, input: EntryInput) => saveEntry(context, entryId, input),
@@ -68,12 +74,22 @@ export function EntryForm({
 
   const changeDraft = (changes: Partial<EntryDraft>): void =>
     setDraft((current) => ({ ...current, ...changes }));
+  const photoPick = useServiceMutation(pickPhoto, (result) => {
+    if (result.status === 'picked') changeDraft({ photoPath: result.photoPath });
+  });
+
+  const scrollToFirstError = ({ type, value, endDate, memo }: EntryDraftErrors): void => {
+    if (type || value || endDate) scrollView.current?.scrollTo({ y: 0 });
+    else if (memo) scrollView.current?.scrollTo({ y: memoOffset.current });
+    else scrollView.current?.scrollToEnd();
+  };
   const validateDraft = (): EntryValidationResult =>
     validateEntryDraft(draft, { recordTypes, decimalSeparator, now: getZonedNow(clock), storedReminder });
   const submitDraft = (): void => {
     const result = validateDraft();
-    if (result.ok) save.submit(result.input);
-    else setFailedAttemptCount((count) => count + 1);
+    if (result.ok) return save.submit(result.input);
+    setFailedAttemptCount((count) => count + 1);
+    scrollToFirstError(result.errors);
   };
   const confirmDeletion = (): void => {
     setIsConfirmingDeletion(false);
@@ -83,58 +99,77 @@ export function EntryForm({
   const validation = validateDraft();
   const errors = validation.ok ? {} : validation.errors;
   const hasTriedToSave = failedAttemptCount > 0;
-  // The field with the error can be scrolled out of view.
-  const validationBanner = hasTriedToSave && !validation.ok && (
-    <FieldError message={t`Check the marked fields.`} />
-  );
 
   return (
-    <Screen
-      title={mode === 'create' ? t`New entry` : t`Edit entry`}
-      backButton="close"
-      actions={<Button size="compact" label={t`Save`} onPress={submitDraft} />}
-      banner={writeError ? <WriteErrorNotice error={writeError} /> : validationBanner}
-    >
-      {storedReminder?.state === 'failed' && draft.reminder && (
-        <NotificationPermissionBanner
-          title={mode === 'saved' ? t`Saved, but notifications are off` : undefined}
-        />
-      )}
-      <TypeSelector
-        typeId={draft.typeId}
-        initialTypeId={initialDraft.typeId}
-        hasError={hasTriedToSave && errors.type !== undefined}
-        onChange={(typeId) => changeDraft({ typeId })}
+    <ScreenFrame>
+      <ScreenHeader
+        title={mode === 'create' ? t`New entry` : t`Edit entry`}
+        backButton="close"
+        actions={
+          <Button size="compact" label={t`Save`} disabled={photoPick.isPending} onPress={submitDraft} />
+        }
       />
-      {recordType?.kind === 'number' && (
-        <Card>
-          <ValueField
-            label={t`Value`}
-            suffix={recordType.unit}
-            value={draft.valueText}
-            errorReason={(hasTriedToSave && errors.value) || null}
-            onChangeText={(valueText) => changeDraft({ valueText })}
+      {writeError && (
+        <View style={styles.banner}>
+          <WriteErrorNotice error={writeError} />
+        </View>
+      )}
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.screenContent, layout.stack]}
+      >
+        {storedReminder?.state === 'failed' && draft.reminder && (
+          <NotificationPermissionBanner
+            title={mode === 'saved' ? t`Saved, but notifications are off` : undefined}
           />
-        </Card>
-      )}
-      <ScheduleFields draft={draft} endDateError={errors.endDate} onChange={changeDraft} />
-      <Card>
-        <MemoField
-          memo={draft.memo}
-          isTooLong={errors.memo !== undefined}
-          onChange={(memo) => changeDraft({ memo })}
+        )}
+        <TypeSelector
+          typeId={draft.typeId}
+          initialTypeId={initialDraft.typeId}
+          hasError={hasTriedToSave && errors.type !== undefined}
+          onChange={(typeId) => changeDraft({ typeId })}
         />
-      </Card>
-      <PhotoField photoPath={draft.photoPath} onChange={(photoPath) => changeDraft({ photoPath })} />
-      <ReminderFields
-        draft={draft}
-        storedReminder={storedReminder}
-        isInPast={errors.reminder !== undefined}
-        onChange={(reminder) => changeDraft({ reminder })}
-      />
-      {mode !== 'create' && (
-        <Button variant="destructive" label={t`Delete entry`} onPress={() => setIsConfirmingDeletion(true)} />
-      )}
+        {recordType?.kind === 'number' && (
+          <Card>
+            <ValueField
+              label={t`Value`}
+              suffix={recordType.unit}
+              value={draft.valueText}
+              errorReason={(hasTriedToSave && errors.value) || null}
+              onChangeText={(valueText) => changeDraft({ valueText })}
+            />
+          </Card>
+        )}
+        <ScheduleFields draft={draft} endDateError={errors.endDate} onChange={changeDraft} />
+        <View onLayout={({ nativeEvent }) => (memoOffset.current = nativeEvent.layout.y)}>
+          <Card>
+            <MemoField
+              memo={draft.memo}
+              isTooLong={errors.memo !== undefined}
+              onChange={(memo) => changeDraft({ memo })}
+            />
+          </Card>
+        </View>
+        <PhotoField
+          photoPath={draft.photoPath}
+          pick={photoPick}
+          onRemove={() => changeDraft({ photoPath: null })}
+        />
+        <ReminderFields
+          draft={draft}
+          storedReminder={storedReminder}
+          isInPast={errors.reminder !== undefined}
+          onChange={(reminder) => changeDraft({ reminder })}
+        />
+        {mode !== 'create' && (
+          <Button
+            variant="destructive"
+            label={t`Delete entry`}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </ScrollView>
       {isConfirmingDeletion && (
         <ConfirmDialog
           title={t`Delete this entry?`}
@@ -145,6 +180,8 @@ export function EntryForm({
         />
       )}
       <DiscardGuard hasChanges={hasDraftChanged(initialDraft, draft)} isFinished={isFinished} />
-    </Screen>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm } });

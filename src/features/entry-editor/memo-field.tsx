@@ -26,6 +26,7 @@ export function MemoField({ memo, isTooLong, onChange }: MemoFieldProps): ReactE
     <TextField
       multiline
       label={t`Memo`}
+      placeholder={t`Anything worth remembering?`}
       value={memo}
       onChangeText={onChange}
       hint={length >= MIN_LENGTH_WITH_COUNTER ? counter : undefined}

@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoredPhoto } from '@/features/photos/stored-photo';
 import { useServiceContext } from '@/features/shared/app-state';
-import { useServiceMutation } from '@/features/shared/use-service-mutation';
 import { WriteErrorNotice } from '@/features/shared/write-error-notice';
-import type { PhotoPickStatus, PhotoSource } from '@/platform/photo-picker';
-import { deleteUnsavedPhoto, pickPhoto } from '@/services/photos/pick-photo';
+import type { PhotoSource } from '@/platform/photo-picker';
+import { deleteUnsavedPhoto, type PhotoPickResult } from '@/services/photos/pick-photo';
 import { runInBackground } from '@/services/run-in-background';
 import { isStorageFullError } from '@/services/storage-full-error';
 import { Button } from '@/ui/button';
@@ -19,14 +19,10 @@ import { Text } from '@/ui/text';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-interface PickNoticeProps {
-  source: PhotoSource | undefined;
-  status: PhotoPickStatus | undefined;
-  error: Error | null;
-}
+type PhotoPick = UseMutationResult<PhotoPickResult, Error, PhotoSource>;
 
 /** Explains why the latest pick gave no photo. */
-function PickNotice({ source, status, error }: PickNoticeProps): ReactElement | null {
+function PickNotice({ pick: { variables: source, data, error } }: { pick: PhotoPick }): ReactElement | null {
   const { t } = useLingui();
   const { lifecycle } = useServiceContext().platform;
   if (isStorageFullError(error)) return <WriteErrorNotice error={error} />;
@@ -38,8 +34,8 @@ function PickNotice({ source, status, error }: PickNoticeProps): ReactElement | 
         description={t`Try again, or choose another one.`}
       />
     );
-  if (status === 'unavailable') return <Notice title={t`No camera is available`} />;
-  if (status !== 'permission-denied') return null;
+  if (data?.status === 'unavailable') return <Notice title={t`No camera is available`} />;
+  if (data?.status !== 'permission-denied') return null;
   return (
     <Notice
       icon="lock-outline"
@@ -55,17 +51,14 @@ function PickNotice({ source, status, error }: PickNoticeProps): ReactElement | 
 
 interface PhotoFieldProps {
   photoPath: string | null;
-  onChange: (photoPath: string | null) => void;
+  pick: PhotoPick;
+  onRemove: () => void;
 }
 
-export function PhotoField({ photoPath, onChange }: PhotoFieldProps): ReactElement {
+export function PhotoField({ photoPath, pick, onRemove }: PhotoFieldProps): ReactElement {
   const { t } = useLingui();
   const context = useServiceContext();
   const navigation = useNavigation();
-  const pick = useServiceMutation(
-    pickPhoto,
-    (result) => result.status === 'picked' && onChange(result.photoPath),
-  );
 
   // A new photo leaves the form when it is replaced or removed, or when the editor closes.
   useEffect(() => {
@@ -102,13 +95,13 @@ export function PhotoField({ photoPath, onChange }: PhotoFieldProps): ReactEleme
               variant="text"
               label={t`Remove`}
               accessibilityLabel={t`Remove photo`}
-              onPress={() => onChange(null)}
+              onPress={onRemove}
               style={styles.removeButton}
             />
           )}
         </View>
       </Card>
-      <PickNotice source={pick.variables} status={pick.data?.status} error={pick.error} />
+      <PickNotice pick={pick} />
     </>
   );
 }

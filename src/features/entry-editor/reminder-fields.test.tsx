@@ -29,7 +29,9 @@ it('prompts for permission at the first reminder and schedules it', async () => 
 
   expect(notifications.promptCount).toBe(1);
   await waitFor(() =>
-    expect([...notifications.requests.values()]).toMatchObject([{ trigger: { type: 'daily', time: '19:00' } }]),
+    expect([...notifications.requests.values()]).toMatchObject([
+      { trigger: { type: 'daily', time: '19:00' } },
+    ]),
   );
 });
 

@@ -149,7 +149,14 @@ export function ReminderFields({
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'space-between', paddingBottom: SPACING.md },
+  // Aligned with the title of the row above, which follows a 22 pt icon.
+  summary: {
+    marginStart: 22 + SPACING.md,
+    marginTop: -SPACING.sm,
+    paddingBottom: SPACING.md,
+    rowGap: 2,
+    pointerEvents: 'none',
+  },
   scheduleRows: { paddingTop: SPACING.md, gap: SPACING.xs },
   error: { paddingBottom: SPACING.md },
 });

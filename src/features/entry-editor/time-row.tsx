@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { type LocalTime, splitDateTime } from '@/domain/dates/local-time';
 import { useServiceContext } from '@/features/shared/app-state';
@@ -22,10 +21,7 @@ export function TimeRow({ title, value, onChange, trailing }: TimeRowProps): Rea
   const format = useFormat();
   const { clock } = useServiceContext().platform;
   const [pickerTime, setPickerTime] = useState<LocalTime | null>(null);
-  const openPicker = (): void => {
-    Keyboard.dismiss();
-    setPickerTime(value ?? splitDateTime(getLocalNow(clock)).time);
-  };
+  const openPicker = (): void => setPickerTime(value ?? splitDateTime(getLocalNow(clock)).time);
   return (
     <>
       <ListRow

@@ -11,9 +11,11 @@ async function openReminders(reminders, permission = 'granted') {
   const platform = createTestPlatform();
   platform.notifications.permission = permission;
   const entries = reminders.map(() => buildEntry(walk, '2027-01-01'));
-  const seededReminders = reminders.map((reminder, index) => buildReminder(entries[index], reminder.fireAt, reminder));
+  const seededReminders = reminders.map((reminder, index) =>
+    buildReminder(entries[index], reminder.fireAt, reminder),
+  );
   await renderApp({ recordTypes: [walk], entries, reminders: seededReminders }, platform);
-  await press('Settings', 'tab');
+  await press(/Settings/, 'tab');
   await press(/^Reminders/);
 }
 
