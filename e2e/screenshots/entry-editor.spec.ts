@@ -31,8 +31,6 @@ defineScreenshots('entry editor', { scenario: 'demo' }, async (page, capture) =>
   await tap(page, /^Time/);
   await capture('editor-time-picker');
   await tap(page, 'Done');
-  await tap(page, 'Reminder', 'switch');
-  await tap(page, 'Daily', 'radio');
   await capture('editor-reminder', LONG_PAGE);
   await tap(page, 'Delete entry');
   await capture('editor-delete');
@@ -75,6 +73,13 @@ defineScreenshots('reminders', { scenario: 'demo' }, async (page, capture) => {
   await page.evaluate(() => (window.platform.notifications.isExactAlarmAllowed = false));
   await openReminders(page);
   await capture('reminders');
+  await tap(page, /^Walk,/);
+  await tap(page, 'Reminder', 'switch');
+  await tap(page, 'Save');
+  await page.getByText('Ended').waitFor();
+  await capture('reminders-ended');
+  await tap(page, /^Walk,/);
+  await capture('editor-cancelled', LONG_PAGE);
 });
 
 defineScreenshots('reminders, denied', { scenario: 'demo', deny: 'notifications' }, async (page, capture) => {

@@ -49,7 +49,9 @@ it.each([
   await press(i18n._(msg`Save`));
 
   await waitFor(async () =>
-    expect(await listStoredEntries(context)).toMatchObject([{ value: 65.4, startDate: '2018-08-13', time: '18:30' }]),
+    expect(await listStoredEntries(context)).toMatchObject([
+      { value: 65.4, startDate: '2018-08-13', time: '18:30' },
+    ]),
   );
 });
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { openRuntime } from '@/app/runtime';
 import { buildReminder } from '@test/build-reminder';
 import { buildEntry, buildRecordType } from '@test/builders';
-import { createTestContext } from '@test/create-test-context';
-import { deliverUntil, sourceI18n } from '@test/reminder-context';
+import { createTestPlatform } from '@test/create-test-platform';
+import { seedDatabase } from '@test/seed-database';
+import { deliverUntil } from '@test/reminder-context';
 import { mountApp } from '@test/render-app';
-import { reconcileReminders } from '@/services/reminders/reconcile-reminders';
 
 const walk = buildRecordType({ name: 'Walk' });
 const entry = buildEntry(walk, '2027-01-01');
@@ -13,11 +14,13 @@ const entry = buildEntry(walk, '2027-01-01');
 /** Delivers Friday's 23:50 notification with the app closed. It is then Saturday 00:10. */
 async function deliverNotification() {
   const reminders = [buildReminder(entry, '2027-01-22T23:50', { repeat: 'daily' })];
-  const context = await createTestContext({ recordTypes: [walk], entries: [entry], reminders });
-  context.platform.notifications.permission = 'granted';
-  await reconcileReminders(context, sourceI18n);
-  const [notification] = deliverUntil(context, '2027-01-23T00:10');
-  return { platform: context.platform, notification };
+  const platform = createTestPlatform();
+  platform.notifications.permission = 'granted';
+  const { context, syncDevice } = await openRuntime(platform);
+  await seedDatabase(context.database, { recordTypes: [walk], entries: [entry], reminders });
+  await syncDevice();
+  const [notification] = deliverUntil({ platform }, '2027-01-23T00:10');
+  return { platform, notification };
 }
 
 it('opens the date of a notification that launches the app', async () => {
