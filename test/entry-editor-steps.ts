@@ -12,7 +12,7 @@ const TODAY_CELL = /^Thursday, January 21, 2027, Today/;
 /** From Calendar, opens the editor for a new entry today. */
 export async function openNewEntry(): Promise<void> {
   await press(TODAY_CELL);
-  await press(/Detailed/);
+  await press('Detailed');
   await screen.findByRole('heading', { name: 'New entry' });
 }
 

@@ -11,7 +11,7 @@ const walk = buildRecordType({ name: 'Walk' });
 it('acceptance check 4: an entry from the 3rd to the 6th is one bar across those four cells', async () => {
   await renderApp({ recordTypes: [walk] });
   await press(/^Sunday, January 3, 2027/);
-  await press(/Detailed/);
+  await press('Detailed');
 
   await press('Ends, Same day');
   await press('Wednesday, January 6, 2027');
@@ -34,7 +34,7 @@ it('acceptance check 4: an entry from the 3rd to the 6th is one bar across those
 it('acceptance check 5: removing a gallery photo removes its thumbnail and its file', async () => {
   const { platform } = await renderApp({ recordTypes: [walk], entries: [buildEntry(walk, '2027-01-21')] });
   await openEntry('Walk');
-  await press(/Gallery/);
+  await press('Gallery');
   await screen.findByRole('button', { name: 'View photo' });
   await saveAndClose();
   await screen.findByRole('img', { name: 'Photo' });

@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+
+import { screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
 import { buildEntry, buildRecordType } from '@test/builders';
+import { createTestPlatform } from '@test/create-test-platform';
 import {
   listStoredEntries,
   openEntry,
@@ -9,11 +12,26 @@ import {
   saveAndClose,
   waitUntilEditorCloses,
 } from '@test/entry-editor-steps';
-import { enterText, press, renderApp } from '@test/render-app';
+import { enterText, press, pressTwice, renderApp } from '@test/render-app';
 
 const walk = buildRecordType({ name: 'Walk' });
 const weight = buildRecordType({ name: 'Weight', kind: 'number', unit: 'kg' });
 const walkEntry = buildEntry(walk, '2027-01-21');
+
+/** On a phone each statement is an asynchronous native call, so a screen can close before a reload ends. */
+function createSlowPlatform() {
+  const platform = createTestPlatform();
+  const openConnection = platform.sqlite.openConnection.bind(platform.sqlite);
+  platform.sqlite.openConnection = async () => {
+    const connection = await openConnection();
+    return {
+      closeAsync: () => connection.closeAsync(),
+      getAllAsync: (statement, parameters) =>
+        setTimeout(20).then(() => connection.getAllAsync(statement, parameters)),
+    };
+  };
+  return platform;
+}
 
 describe('saving', () => {
   it('stores the chosen type, value, dates, time and memo', async () => {
@@ -44,13 +62,22 @@ describe('saving', () => {
   it('writes one entry on two fast taps', async () => {
     const context = await renderApp({ recordTypes: [walk] });
     await openNewEntry();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await fireEvent.press(saveButton);
-    await fireEvent.press(saveButton);
+    await pressTwice(screen.getByRole('button', { name: 'Save' }));
     await waitUntilEditorCloses();
 
     expect(await listStoredEntries(context)).toHaveLength(1);
+  });
+
+  it('shows the saved text when the entry is opened again and queries are slow', async () => {
+    await renderApp({ recordTypes: [walk], entries: [walkEntry] }, createSlowPlatform());
+    await openEntry('Walk');
+    await enterText('Memo', 'Round the lake');
+    await saveAndClose();
+
+    await press('Walk, Round the lake');
+
+    expect(await screen.findByLabelText('Memo')).toHaveDisplayValue('Round the lake');
   });
 
   it('removes the time', async () => {
@@ -155,7 +182,7 @@ describe('leaving', () => {
     await press('Delete entry');
     await press('Delete');
 
-    expect(await screen.findByRole('button', { name: /Detailed/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Detailed' })).toBeOnTheScreen();
     expect(await listStoredEntries(context)).toEqual([]);
   });
 });

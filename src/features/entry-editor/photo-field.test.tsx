@@ -16,9 +16,9 @@ async function openEntryWithPhoto() {
 }
 
 async function takePhoto({ platform }) {
-  await press(/Camera/);
+  await press('Camera');
   await waitFor(async () => expect(await listPhotoFiles(platform.files)).toHaveLength(2));
-  await waitFor(() => expect(screen.getByRole('button', { name: /Camera/ })).toBeEnabled());
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Camera' })).toBeEnabled());
 }
 
 async function discardChanges() {
@@ -60,7 +60,7 @@ it('offers settings when camera permission is denied', async () => {
   const { platform } = await openEntryWithPhoto();
   platform.photoPicker.outcomes.camera = 'permission-denied';
 
-  await press(/Camera/);
+  await press('Camera');
   await press('Open settings');
 
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ it('reports a photo that cannot be read', async () => {
   const { platform } = await openEntryWithPhoto();
   platform.photoPicker.outcomes.gallery = new Error('Cannot find image data');
 
-  await press(/Gallery/);
+  await press('Gallery');
 
   expect(await screen.findByText("Couldn't add this photo")).toBeOnTheScreen();
 });

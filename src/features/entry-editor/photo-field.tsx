@@ -16,7 +16,7 @@ import { Card } from '@/ui/card';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { RADIUS } from '@/ui/tokens';
+import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 type PhotoPick = UseMutationResult<PhotoPickResult, Error, PhotoSource>;
@@ -78,27 +78,29 @@ export function PhotoField({ photoPath, pick, onRemove }: PhotoFieldProps): Reac
     <>
       <Card>
         {photoPath ? (
-          <Touchable
-            aria-label={t`View photo`}
-            onPress={() => navigation.navigate('PhotoViewer', { photoPath })}
-          >
-            <StoredPhoto photoPath={photoPath} style={styles.photo} />
-          </Touchable>
+          <View>
+            <Touchable
+              aria-label={t`View photo`}
+              onPress={() => navigation.navigate('PhotoViewer', { photoPath })}
+            >
+              <StoredPhoto photoPath={photoPath} style={styles.photo} />
+            </Touchable>
+            <Button
+              variant="secondary"
+              size="compact"
+              icon="close"
+              label={t`Remove`}
+              accessibilityLabel={t`Remove photo`}
+              onPress={onRemove}
+              style={styles.removeButton}
+            />
+          </View>
         ) : (
           <Text variant="caption" tone="secondaryText">{t`Photo`}</Text>
         )}
         <View style={layout.wrap}>
           <Button variant="secondary" icon="camera-outline" label={t`Camera`} {...getPickProps('camera')} />
           <Button variant="secondary" icon="image-outline" label={t`Gallery`} {...getPickProps('gallery')} />
-          {photoPath && (
-            <Button
-              variant="text"
-              label={t`Remove`}
-              accessibilityLabel={t`Remove photo`}
-              onPress={onRemove}
-              style={styles.removeButton}
-            />
-          )}
         </View>
       </Card>
       <PickNotice pick={pick} />
@@ -108,5 +110,5 @@ export function PhotoField({ photoPath, pick, onRemove }: PhotoFieldProps): Reac
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9, borderRadius: RADIUS.field },
-  removeButton: { marginStart: 'auto', paddingHorizontal: 6 },
+  removeButton: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
 });

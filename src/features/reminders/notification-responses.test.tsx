@@ -4,9 +4,9 @@ import { openRuntime } from '@/app/runtime';
 import { buildReminder } from '@test/build-reminder';
 import { buildEntry, buildRecordType } from '@test/builders';
 import { createTestPlatform } from '@test/create-test-platform';
-import { seedDatabase } from '@test/seed-database';
 import { deliverUntil } from '@test/reminder-context';
 import { mountApp } from '@test/render-app';
+import { seedDatabase } from '@test/seed-database';
 
 const walk = buildRecordType({ name: 'Walk' });
 const entry = buildEntry(walk, '2027-01-01');

@@ -15,7 +15,7 @@ async function openReminders(reminders, permission = 'granted') {
     buildReminder(entries[index], reminder.fireAt, reminder),
   );
   await renderApp({ recordTypes: [walk], entries, reminders: seededReminders }, platform);
-  await press(/Settings/, 'tab');
+  await press('Settings', 'tab');
   await press(/^Reminders/);
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import { useServiceContext } from '@/features/shared/app-state';
 import { useServiceQuery } from '@/features/shared/use-service-query';
@@ -7,7 +7,11 @@ import { loadNotificationPermissions, type NotificationPermissions } from '@/ser
 /** Undefined while loading. It reloads on each return to the foreground, such as from the system settings. */
 export function useNotificationPermissions(): NotificationPermissions | undefined {
   const { lifecycle } = useServiceContext().platform;
-  const { data, refetch } = useServiceQuery(['notificationPermissions'], loadNotificationPermissions);
+  // A permission changes with no write, so a result is not shared with a later screen.
+  const { data, refetch } = useServiceQuery(
+    ['notificationPermissions', useId()],
+    loadNotificationPermissions,
+  );
   useEffect(() => lifecycle.subscribe((state) => state === 'active' && void refetch()), [lifecycle, refetch]);
   return data;
 }
