@@ -55,7 +55,7 @@ defineScreenshots('backup export', { scenario: 'demo' }, async (page, capture) =
   await tap(page, 'Create backup file');
   await capture('backup-export-progress');
   await resume();
-  await page.getByText('Backup file created').waitFor();
+  await page.getByRole('heading', { name: 'Backup file created' }).waitFor();
   await capture('backup-export-created');
 });
 
@@ -78,7 +78,10 @@ defineScreenshots('backup restore', { scenario: 'demo' }, async (page, capture) 
   await capture('backup-restore-preview');
   await tap(page, 'Restore');
   await capture('backup-restore-confirmation');
+  const resume = await pauseMethod(page, 'files', 'move');
   await tap(page, 'Replace');
+  await capture('backup-restore-progress');
+  await resume();
   await page.getByText('Backup restored').waitFor();
   await capture('backup-restore-finished');
 });
