@@ -2,29 +2,27 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import type { RangeKind } from '@/domain/analysis/analysis-range';
-import type { YearMonth } from '@/domain/dates/year-month';
 import type { RecordType } from '@/domain/record-types/record-type';
 import { useAnalysisText } from '@/features/analysis/use-analysis-text';
-import type { RangeStatistics } from '@/services/analysis/load-range-statistics';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { type Option, SegmentedControl } from '@/ui/segmented-control';
 
 import { DayTimeCard } from './day-time-card';
 import { TimeOfDayCard, WeekdayCard } from './distribution-cards';
+import type { LoadedRange } from './use-type-detail-query';
 import { TrendCard, ValueFiguresCard } from './value-cards';
 
 interface RangeSectionProps {
   recordType: RecordType;
-  month: YearMonth;
   rangeKind: RangeKind;
   onChangeRangeKind: (rangeKind: RangeKind) => void;
-  statistics: RangeStatistics;
+  statistics: LoadedRange;
 }
 
 /** The range switch and every card that it controls. */
 export function RangeSection(props: RangeSectionProps): ReactElement {
-  const { recordType, month, rangeKind, onChangeRangeKind, statistics } = props;
+  const { recordType, rangeKind, onChangeRangeKind, statistics } = props;
   const { entryCount, distribution, values } = statistics;
   const { t } = useLingui();
   const { describeRange } = useAnalysisText();
@@ -33,7 +31,11 @@ export function RangeSection(props: RangeSectionProps): ReactElement {
     { value: 'twelve-months', label: t`12 months` },
     { value: 'all-time', label: t`All time` },
   ];
-  const cardProps = { distribution, color: recordType.color, caption: describeRange(rangeKind, month) };
+  const cardProps = {
+    distribution,
+    color: recordType.color,
+    caption: describeRange(statistics.rangeKind, statistics.month),
+  };
   return (
     <>
       <SegmentedControl
@@ -45,7 +47,11 @@ export function RangeSection(props: RangeSectionProps): ReactElement {
       {entryCount === 0 ? (
         <Card>
           <EmptyState
-            title={rangeKind === 'month' ? t`No entries in this month` : t`No entries in these 12 months`}
+            title={
+              statistics.rangeKind === 'month'
+                ? t`No entries in this month`
+                : t`No entries in these 12 months`
+            }
           />
         </Card>
       ) : (

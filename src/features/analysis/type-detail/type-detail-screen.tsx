@@ -47,7 +47,6 @@ function TypeDetail({ recordType, month }: { recordType: RecordType; month: Year
         const rangeSection = (
           <RangeSection
             recordType={recordType}
-            month={month}
             rangeKind={rangeKind}
             onChangeRangeKind={setRangeKind}
             statistics={rangeStatistics}

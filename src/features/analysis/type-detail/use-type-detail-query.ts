@@ -6,8 +6,14 @@ import { loadRangeStatistics, type RangeStatistics } from '@/services/analysis/l
 import { loadTypeHistory, type TypeHistory } from '@/services/analysis/load-type-history';
 import { loadTypeMonth, type TypeMonth } from '@/services/analysis/load-type-month';
 
+/** It names its range, because it stays on screen while the next range loads. */
+export interface LoadedRange extends RangeStatistics {
+  rangeKind: RangeKind;
+  month: YearMonth;
+}
+
 interface TypeDetailQuery {
-  data: { history: TypeHistory | null; typeMonth: TypeMonth; rangeStatistics: RangeStatistics } | undefined;
+  data: { history: TypeHistory | null; typeMonth: TypeMonth; rangeStatistics: LoadedRange } | undefined;
   isError: boolean;
   refetch: () => unknown;
 }
@@ -32,7 +38,7 @@ export function useTypeDetailQuery(typeId: string, month: YearMonth, rangeKind: 
   );
   const rangeStatistics = useServiceQuery(
     ['rangeStatistics', rangeRequest],
-    (context) => loadRangeStatistics(context, rangeRequest),
+    async (context) => ({ ...(await loadRangeStatistics(context, rangeRequest)), rangeKind, month }),
     options,
   );
 
