@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 
-import { getDateParts, getDaysInMonth, isLocalDate } from '@/domain/dates/local-date';
+import { isLocalDate } from '@/domain/dates/local-date';
 import { isLocalTime, joinDateTime, splitDateTime } from '@/domain/dates/local-time';
 import { exceedsGraphemeCount } from '@/domain/text/graphemes';
 
 import { InvalidBackupError, type InvalidBackupReason } from './backup-errors';
 
-const DATE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
 
 type StringSchema = v.GenericSchema<string>;
@@ -16,11 +15,6 @@ function createStringSchema(description: string, isValid: (text: string) => bool
   return v.custom<string>((input) => typeof input === 'string' && isValid(input), `expected ${description}`);
 }
 
-function isExistingDate(text: string): boolean {
-  const { year, month, day } = getDateParts(text);
-  return DATE.test(text) && day <= getDaysInMonth(year, month);
-}
-
 function isLocalDateTime(text: string): boolean {
   const { date, time } = splitDateTime(text);
   return isLocalDate(date) && isLocalTime(time) && text === joinDateTime(date, time);
@@ -28,8 +22,6 @@ function isLocalDateTime(text: string): boolean {
 
 export const IdSchema = createStringSchema('an id', (text) => text !== '');
 export const LocalDateSchema = createStringSchema('a date from 1900 to 2199', isLocalDate);
-/** A device calendar can hold dates outside the range of entries. */
-export const EventDateSchema = createStringSchema('a date', isExistingDate);
 export const LocalTimeSchema = createStringSchema('a time', isLocalTime);
 export const LocalDateTimeSchema = createStringSchema('a date and time', isLocalDateTime);
 export const TimestampSchema = createStringSchema('a UTC timestamp', (text) => TIMESTAMP.test(text));

@@ -14,7 +14,6 @@ import { MAX_TYPE_NAME_LENGTH, MAX_UNIT_LENGTH } from '@/domain/record-types/rec
 import {
   ColorSchema,
   createTextSchema,
-  EventDateSchema,
   FileNameSchema,
   IdSchema,
   LocalDateSchema,
@@ -103,8 +102,8 @@ export const CalendarSourceSchema = v.pipe(
     deviceCalendarId: v.string(),
     title: v.string(),
     color: ColorSchema,
-    rangeStart: EventDateSchema,
-    rangeEnd: EventDateSchema,
+    rangeStart: LocalDateSchema,
+    rangeEnd: LocalDateSchema,
   }),
   v.check(({ rangeStart, rangeEnd }) => rangeEnd >= rangeStart, 'rangeEnd is before rangeStart'),
 );
@@ -118,8 +117,8 @@ export const ImportedEventSchema = v.pipe(
     start: TimestampSchema,
     end: TimestampSchema,
     allDay: v.boolean(),
-    startDate: v.nullable(EventDateSchema),
-    endDate: v.nullable(EventDateSchema),
+    startDate: v.nullable(LocalDateSchema),
+    endDate: v.nullable(LocalDateSchema),
   }),
   v.check(({ start, end }) => end >= start, 'end is before start'),
   v.check(
