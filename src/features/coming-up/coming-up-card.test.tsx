@@ -3,18 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { listEntriesInRange } from '@/database/entry-repository';
 import { listReminders } from '@/database/reminder-repository';
 import { MAX_DATE } from '@/domain/dates/local-date';
+import { openAnalysis } from '@test/analysis-screens';
 import { buildEntry, buildRecordType } from '@test/builders';
 import { buildCycleDates } from '@test/data/cycle-dates';
-import { press, renderApp } from '@test/render-app';
+import { press } from '@test/render-app';
 
 const fleaDrops = buildRecordType({ name: 'Flea drops' });
 
 // The fake clock's date is 2027-01-21.
 async function openComingUp(lastDate) {
   const entries = buildCycleDates([29, 31, 29, 31], lastDate).map((date) => buildEntry(fleaDrops, date));
-  const context = await renderApp({ recordTypes: [fleaDrops], entries });
-  await press('Analysis', 'tab');
-  await screen.findByText('Coming up', {}, { timeout: 20_000 });
+  const context = await openAnalysis({ recordTypes: [fleaDrops], entries });
+  await screen.findByText('Coming up');
   return { context, entries };
 }
 

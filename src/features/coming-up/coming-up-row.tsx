@@ -75,8 +75,8 @@ export function ComingUpRow(item: ComingUpItem): ReactElement | null {
       <TypeIcon marker={recordType} />
       <View style={[layout.fill, styles.content]}>
         <View accessible>
-          <View style={styles.line}>
-            <Text variant="subheading" style={layout.shrink}>
+          <View style={styles.titleLine}>
+            <Text variant="subheading" style={layout.fill}>
               {recordType.name}
             </Text>
             <Text variant="subheading">
@@ -115,6 +115,7 @@ export function ComingUpRow(item: ComingUpItem): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   content: { gap: SPACING.sm },
+  titleLine: { flexDirection: 'row', gap: SPACING.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   button: { alignSelf: 'flex-start' },
 });

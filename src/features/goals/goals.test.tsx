@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { listGoals } from '@/database/goal-repository';
+import { openTypeDetail } from '@test/analysis-screens';
 import { buildEntry, buildRecordType } from '@test/builders';
 import { enterText, press, renderApp } from '@test/render-app';
 
@@ -29,13 +30,6 @@ async function openNewType(name) {
   await press(/^Create a type/);
   await enterText('Name', name);
   return context;
-}
-
-async function openWalkDetail(data) {
-  await renderApp(data);
-  await press('Analysis', 'tab');
-  await screen.findByText('By type', {}, { timeout: 20_000 });
-  await press(/^Walk: /);
 }
 
 describe('type editor', () => {
@@ -79,13 +73,13 @@ it('advances the progress on a chip when the type is logged', async () => {
 
 describe('type detail', () => {
   it('counts the met intervals among the last 12', async () => {
-    await openWalkDetail(buildWalkData({}, ['2026-01-01', '2027-01-05', '2027-01-12', '2027-01-13']));
+    await openTypeDetail(buildWalkData({}, ['2026-01-01', '2027-01-05', '2027-01-12', '2027-01-13']));
 
     expect(await screen.findByText('Met in 1 of the last 12 weeks')).toBeVisible();
   });
 
   it('says when a limit is exceeded', async () => {
-    await openWalkDetail(buildWalkData({ comparison: 'at-most', target: 1 }, ['2027-01-19', '2027-01-20']));
+    await openTypeDetail(buildWalkData({ comparison: 'at-most', target: 1 }, ['2027-01-19', '2027-01-20']));
 
     expect(await screen.findByText('This week · Over the limit')).toBeVisible();
   });

@@ -64,7 +64,7 @@ export function SparseTypesCard({ sparseTypes }: Pick<PatternReport, 'sparseType
                   {recordType.name}
                 </Text>
                 <Text variant="caption" tone="secondaryText" style={layout.shrink}>
-                  {t`${plural(dayCount, { one: 'Log on # more day', other: 'Log on # more days' })}`}
+                  {t`${plural(dayCount, { one: 'Needs # more day', other: 'Needs # more days' })}`}
                 </Text>
               </View>
               <Meter ratio={loggedDayCount / MIN_LOGGED_DAY_COUNT} color={recordType.color} />

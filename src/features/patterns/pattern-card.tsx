@@ -41,7 +41,7 @@ export function PatternCard(props: PatternWithTypes): ReactElement {
   const buttonLabel = t`See the days`;
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={layout.row}>
+      <View aria-hidden style={layout.wrap}>
         <TypeTag recordType={props.sourceType} />
         <Icon name={lagDays === 0 ? 'plus' : 'arrow-right'} size={18} />
         <TypeTag recordType={props.targetType} />
@@ -68,7 +68,7 @@ export function PatternCard(props: PatternWithTypes): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
   tag: {
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: 34,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,

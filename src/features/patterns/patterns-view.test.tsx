@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/dates/local-date';
+import { openAnalysis } from '@test/analysis-screens';
 import { buildEntry, buildRecordType } from '@test/builders';
 import { createRandom } from '@test/data/random';
-import { press, renderApp } from '@test/render-app';
+import { press } from '@test/render-app';
 
 const TODAY = '2027-01-21';
-const LOAD_TIMEOUT = { timeout: 20_000 };
 const wine = buildRecordType({ name: 'Wine' });
 const headache = buildRecordType({ name: 'Headache' });
 const sleep = buildRecordType({ name: 'Sleep', kind: 'number', unit: 'h' });
@@ -25,21 +25,14 @@ const HEADACHE_AFTER_WINE = {
 };
 
 async function openPatterns(data) {
-  const context = await renderApp(data);
-  await press('Analysis', 'tab');
-  await screen.findByRole('radio', { name: 'Patterns' }, LOAD_TIMEOUT);
+  await openAnalysis(data);
   await press('Patterns', 'radio');
-  return context;
-}
-
-function findText(text) {
-  return screen.findByText(text, {}, LOAD_TIMEOUT);
 }
 
 it('states a pattern with both rates and their day counts', async () => {
   await openPatterns(HEADACHE_AFTER_WINE);
 
-  expect(await findText('Headache is more common the day after Wine')).toBeVisible();
+  expect(await screen.findByText('Headache is more common the day after Wine')).toBeVisible();
   expect(screen.getByText(`Day after Wine · ${WINE_DATES.length} of ${WINE_DATES.length}`)).toBeVisible();
   expect(screen.getByText(/^Other days · 0 of \d+$/)).toBeVisible();
   expect(screen.getAllByText(/^\d+%$/).map((text) => text.props.children)).toEqual(['100%', '0%']);
@@ -51,14 +44,14 @@ it('gives averages with their unit for a number type', async () => {
   );
   await openPatterns({ recordTypes: [wine, sleep], entries: [...wineEntries, ...sleepEntries] });
 
-  expect(await findText('Sleep is lower on days with Wine')).toBeVisible();
+  expect(await screen.findByText('Sleep is lower on days with Wine')).toBeVisible();
   expect(screen.getByText('6.5 h')).toBeVisible();
   expect(screen.getByText('8 h')).toBeVisible();
 });
 
 it('leads from a pattern to the sheet of one of its days', async () => {
   await openPatterns(HEADACHE_AFTER_WINE);
-  await findText('See the days');
+  await screen.findByText('See the days');
 
   await press(/^See the days/);
   await press('Thu, Jan 21, Headache');
@@ -72,20 +65,20 @@ it('says what a type still needs when there are not enough entries', async () =>
     entries: [...wineEntries, buildEntry(headache, TODAY)],
   });
 
-  expect(await findText('Not enough entries yet')).toBeVisible();
-  expect(screen.getByText('Log on 7 more days')).toBeVisible();
+  expect(await screen.findByText('Not enough entries yet')).toBeVisible();
+  expect(screen.getByText('Needs 7 more days')).toBeVisible();
 });
 
 it('says that there is no clear pattern in unrelated entries', async () => {
   const headacheEntries = drawDates(2).map((date) => buildEntry(headache, date));
   await openPatterns({ recordTypes: [wine, headache], entries: [...wineEntries, ...headacheEntries] });
 
-  expect(await findText('No clear pattern')).toBeVisible();
+  expect(await screen.findByText('No clear pattern')).toBeVisible();
 });
 
 it('shows the cached result when the segment opens again', async () => {
   await openPatterns(HEADACHE_AFTER_WINE);
-  await findText('See the days');
+  await screen.findByText('See the days');
 
   await press('Summary', 'radio');
   await press('Patterns', 'radio');
