@@ -19,6 +19,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const library = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
@@ -82,6 +83,14 @@ it('confirms the alarm of an earlier process on iOS only', async () => {
     { id: 'first', isAlarmConfirmed: true },
     { id: 'earlier', isAlarmConfirmed: !isAndroid },
   ]);
+});
+
+it('shows a notification while the app is in the foreground', async () => {
+  createExpoNotificationScheduler();
+
+  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
 it('registers labels again only when they change', async () => {

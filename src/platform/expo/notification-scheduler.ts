@@ -73,6 +73,15 @@ async function hasPermission(): Promise<boolean> {
 export function createExpoNotificationScheduler(): NotificationScheduler {
   const idsScheduledByThisProcess = new Set<string>();
   let registeredLabelsJson = '';
+  // Shows a reminder that falls due while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
 
   return {
     async setLabels(labels) {
