@@ -11,12 +11,12 @@ import type { PhotoSource } from '@/platform/photo-picker';
 import { deleteUnsavedPhoto, type PhotoPickResult } from '@/services/photos/pick-photo';
 import { runInBackground } from '@/services/run-in-background';
 import { isStorageFullError } from '@/services/storage-full-error';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { RADIUS, SPACING } from '@/ui/tokens';
+import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 type PhotoPick = UseMutationResult<PhotoPickResult, Error, PhotoSource>;
@@ -78,29 +78,23 @@ export function PhotoField({ photoPath, pick, onRemove }: PhotoFieldProps): Reac
     <>
       <Card>
         {photoPath ? (
-          <View>
-            <Touchable
-              aria-label={t`View photo`}
-              onPress={() => navigation.navigate('PhotoViewer', { photoPath })}
-            >
-              <StoredPhoto photoPath={photoPath} style={styles.photo} />
-            </Touchable>
-            <Button
-              variant="secondary"
-              size="compact"
-              icon="close"
-              label={t`Remove`}
-              accessibilityLabel={t`Remove photo`}
-              onPress={onRemove}
-              style={styles.removeButton}
-            />
-          </View>
+          <Touchable
+            aria-label={t`View photo`}
+            onPress={() => navigation.navigate('PhotoViewer', { photoPath })}
+          >
+            <StoredPhoto photoPath={photoPath} style={styles.photo} />
+          </Touchable>
         ) : (
           <Text variant="caption" tone="secondaryText">{t`Photo`}</Text>
         )}
         <View style={layout.wrap}>
           <Button variant="secondary" icon="camera-outline" label={t`Camera`} {...getPickProps('camera')} />
           <Button variant="secondary" icon="image-outline" label={t`Gallery`} {...getPickProps('gallery')} />
+          {photoPath && (
+            <View style={styles.removeButton}>
+              <IconButton icon="trash-can-outline" label={t`Remove photo`} onPress={onRemove} />
+            </View>
+          )}
         </View>
       </Card>
       <PickNotice pick={pick} />
@@ -110,5 +104,5 @@ export function PhotoField({ photoPath, pick, onRemove }: PhotoFieldProps): Reac
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9, borderRadius: RADIUS.field },
-  removeButton: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
+  removeButton: { marginStart: 'auto' },
 });
