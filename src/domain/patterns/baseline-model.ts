@@ -6,7 +6,8 @@ import { type Observation, predictByLeastSquares } from './logistic-regression';
 import { WINDOW_DAYS } from './pattern';
 import type { Variable } from './timeline';
 
-const KNOT_SPACING_DAYS = 28;
+// Close enough to follow a shared swing with a period of two months.
+const KNOT_SPACING_DAYS = 20;
 const KNOT_COUNT = Math.floor((WINDOW_DAYS - 1) / KNOT_SPACING_DAYS) + 2;
 const FIRST_KNOT_COLUMN = DAYS_PER_WEEK;
 const FIRST_HISTORY_COLUMN = FIRST_KNOT_COLUMN + KNOT_COUNT;

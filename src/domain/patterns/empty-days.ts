@@ -100,7 +100,7 @@ export function listDayWeights(timeline: Timeline, emptyDayWeight: number): numb
   return timeline.loggedTypeCounts.map((count) => (count > 0 ? 1 : emptyDayWeight));
 }
 
-/** In the middle of a run, nothing rarely happens, so an empty day there is more likely a skipped one. */
+/** An uneventful day is rare during a run of the tested types, so an empty day there gets a lower weight. */
 function listSameDayWeights(
   tested: readonly Variable[],
   timeline: Timeline,

@@ -91,7 +91,7 @@ function createPattern(
   return { sourceTypeId: source.typeId, targetTypeId: target.typeId, lagDays, direction, ...comparison };
 }
 
-/** The whole search, in steps of a few milliseconds. It yields between steps, so that a caller can pause or stop. */
+/** The whole search, in steps of one type, pair or test. It yields between them, so that a caller can pause or stop. */
 export function* searchPatterns(
   series: readonly DailySeries[],
   today: LocalDate,
