@@ -10,7 +10,7 @@ import { createExpoCalendarReader } from './calendar-reader';
 import { loadNativeChartView } from './chart-view';
 import { expoDeepLinks, expoHaptics, expoLifecycle } from './device';
 import { expoDeviceAuthenticator } from './device-authenticator';
-import { expoDocumentPicker } from './document-picker';
+import { createExpoDocumentPicker } from './document-picker';
 import { expoFileSystem } from './file-system';
 import { expoClock, expoDeviceLocale } from './localization';
 import { createExpoNotificationScheduler } from './notification-scheduler';
@@ -30,7 +30,7 @@ export function createExpoPlatform(): Platform {
     calendars: createExpoCalendarReader(expoClock),
     clock: expoClock,
     deepLinks: expoDeepLinks,
-    documentPicker: expoDocumentPicker,
+    documentPicker: createExpoDocumentPicker(expoFileSystem),
     files: expoFileSystem,
     haptics: expoHaptics,
     holidaySource: createBundledHolidaySource(),
