@@ -81,3 +81,9 @@ export async function updateEntry(database: Database, entry: Entry): Promise<voi
   const { id, ...columns } = toEntryRow(entry);
   await database.updateTable('entries').set(columns).where('id', '=', id).execute();
 }
+
+/** Resolves to the `photoPath` that the entry had. */
+export async function deleteEntryRow(database: Database, entryId: string): Promise<string | null> {
+  const query = database.deleteFrom('entries').where('id', '=', entryId).returning('photoPath');
+  return (await query.executeTakeFirst())?.photoPath ?? null;
+}

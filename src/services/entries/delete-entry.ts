@@ -1,4 +1,4 @@
-import { deleteEntryRow } from '@/database/delete-entry-row';
+import { deleteEntryRow } from '@/database/entry-repository';
 import { commitWrite } from '@/services/commit-write';
 import { deletePhotoFiles } from '@/services/photos/delete-photo-files';
 import type { ServiceContext } from '@/services/service-context';

@@ -35,6 +35,12 @@ it('rejects a number entry without a value', async () => {
   );
 });
 
+it('rejects NaN, which SQLite would store as no value', async () => {
+  const context = await createTestContext({ recordTypes: [weight] });
+
+  await expect(logEntry(context, { typeId: weight.id, value: NaN })).rejects.toThrow('value NaN is invalid');
+});
+
 it('commits the entry when a write listener throws', async () => {
   const context = await createTestContext({ recordTypes: [walk] });
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);

@@ -3,7 +3,7 @@ import { getRecordType } from '@/database/record-type-repository';
 import type { Database } from '@/database/schema';
 import type { LocalDate } from '@/domain/dates/local-date';
 import { type LocalTime, splitDateTime } from '@/domain/dates/local-time';
-import type { Entry } from '@/domain/entries/entry';
+import { assertValueMatchesKind, type Entry } from '@/domain/entries/entry';
 import type { Platform } from '@/platform/platform';
 import { commitWrite } from '@/services/commit-write';
 import { getLocalNow, getTimestamp } from '@/services/current-time';
@@ -27,7 +27,7 @@ export async function insertQuickEntry(
   const now = splitDateTime(getLocalNow(platform.clock));
   const { typeId, date = now.date, time = now.time, value = null } = quickEntry;
   const { kind } = await getRecordType(transaction, typeId);
-  if ((kind === 'number') !== (value !== null)) throw new Error(`value ${value} is invalid for kind ${kind}`);
+  assertValueMatchesKind(value, kind);
 
   const timestamp = getTimestamp(platform.clock);
   const entry: Entry = {

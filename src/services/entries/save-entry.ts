@@ -1,7 +1,7 @@
 import { findEntry, insertEntries, updateEntry } from '@/database/entry-repository';
 import { getRecordType } from '@/database/record-type-repository';
 import { findReminderOfEntry, upsertReminder } from '@/database/reminder-repository';
-import type { Entry } from '@/domain/entries/entry';
+import { assertValueMatchesKind, type Entry } from '@/domain/entries/entry';
 import type { EntryInput } from '@/domain/entries/entry-draft';
 import { findNextOccurrence } from '@/domain/reminders/occurrences';
 import { isScheduleUnchanged, type Reminder, type ReminderSchedule } from '@/domain/reminders/reminder';
@@ -49,9 +49,7 @@ export async function saveEntry(
   const reminder = await resolveReminder(context, { entryId, stored }, schedule);
   const previousPhotoPath = await commitWrite(context, async (transaction) => {
     const { kind } = await getRecordType(transaction, fields.typeId);
-    if ((kind === 'number') !== (fields.value !== null)) {
-      throw new Error(`value ${fields.value} is invalid for kind ${kind}`);
-    }
+    assertValueMatchesKind(fields.value, kind);
     const previous = await findEntry(transaction, entryId);
     const updatedAt = getTimestamp(context.platform.clock);
     const entry: Entry = { id: entryId, ...fields, createdAt: previous?.createdAt ?? updatedAt, updatedAt };
