@@ -70,8 +70,9 @@ export function TypeChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: RADIUS.round, maxWidth: '100%' },
-  marker: { minWidth: 18, marginStart: 2 },
+  chip: { borderRadius: RADIUS.round, maxWidth: '100%', paddingStart: 2 },
+  // Paper pads the icon on its left only, and this balances it.
+  marker: { minWidth: 18, marginRight: SPACING.sm },
   text: {
     fontSize: 15,
     fontWeight: '600',
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
     marginVertical: (MIN_TARGET_SIZE - LINE_HEIGHT) / 2,
     flexShrink: 1,
-    marginStart: SPACING.sm,
+    marginStart: 0,
     marginEnd: SPACING.md + 2,
   },
   detail: { fontWeight: '700' },

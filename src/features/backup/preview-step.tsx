@@ -37,7 +37,7 @@ export function PreviewStep({ file, backup, ...props }: PreviewStepProps): React
         <FileHeading icon="folder-zip-outline" title={formatBackupTime(exportedAt)} fileName={file.name} />
         <CountsTable counts={counts} currentCounts={currentCounts} />
       </Card>
-      {!isPhoneEmpty && <Notice title={t`This replaces all data on this phone`} description={consequence} />}
+      {!isPhoneEmpty && <Notice title={t`This replaces all data in the app`} description={consequence} />}
       {isConfirming && (
         <ConfirmDialog
           title={t`Replace all data?`}

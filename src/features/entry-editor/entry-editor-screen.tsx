@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement, useId, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { createDraftFromEntry, createEmptyDraft, type EntryDraft } from '@/domain/entries/entry-draft';
 import { useRecordTypes, useServiceContext } from '@/features/shared/app-state';
@@ -24,8 +24,9 @@ export function EntryEditorScreen({
   const onlyTypeId = activeTypes.length === 1 ? activeTypes[0]?.id : undefined;
 
   const [entryId] = useState(() => ('entryId' in params ? params.entryId : platform.createUuid()));
-  // Each editor has its own key. A cached entry can predate the last save, and saving it would undo that save.
-  const query = useServiceQuery(['entry', entryId, useId()], (context) => loadEntry(context, entryId));
+  const query = useServiceQuery(['entry', entryId], (context) => loadEntry(context, entryId), {
+    isExclusive: true,
+  });
   // Held in state, so that the form outlives a reload of the query, which follows every write.
   const [initialDraft, setInitialDraft] = useState(() =>
     'date' in params ? createEmptyDraft(params.date, params.typeId ?? onlyTypeId ?? null) : null,

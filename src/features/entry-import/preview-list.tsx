@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import type { RejectedRow, ShortenedRow } from '@/domain/import/parsed-import';
 import type { PlannedType } from '@/domain/import/plan-import';
 import { useFormat } from '@/i18n/localization-context';
 import { Button } from '@/ui/button';
+import { CardListItem, CardListTitle } from '@/ui/card-list';
 import { layout } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { RADIUS, SPACING } from '@/ui/tokens';
 
 import { IssueRow, PlannedTypeRow } from './preview-rows';
 import { PreviewSummary } from './preview-summary';
@@ -32,7 +30,6 @@ const COLLAPSED_ISSUE_COUNT = 3;
 export function PreviewList({ preview }: { preview: PreviewStep }): ReactElement {
   const { t } = useLingui();
   const format = useFormat();
-  const { surface } = useColors();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const { parsedImport, plan } = preview;
 
@@ -77,22 +74,12 @@ export function PreviewList({ preview }: { preview: PreviewStep }): ReactElement
       contentContainerStyle={layout.screenContent}
       ListHeaderComponent={<PreviewSummary {...preview} />}
       renderSectionHeader={({ section }) => (
-        <Text variant="label" tone="secondaryText" role="heading" style={styles.sectionTitle}>
-          {`${section.title} · ${format.number(section.itemCount)}`}
-        </Text>
+        <CardListTitle>{`${section.title} · ${format.number(section.itemCount)}`}</CardListTitle>
       )}
       renderItem={({ item, index, section }) => {
         const isLast = index === section.data.length - 1;
         return (
-          <View
-            style={[
-              styles.item,
-              { backgroundColor: surface },
-              index === 0 && styles.firstItem,
-              isLast && styles.lastItem,
-            ]}
-          >
-            {index > 0 && <Divider />}
+          <CardListItem isFirst={index === 0} isLast={isLast}>
             {'reason' in item ? <IssueRow issue={item} /> : <PlannedTypeRow plannedType={item} />}
             {isLast && section.data.length < section.itemCount && (
               <>
@@ -104,16 +91,9 @@ export function PreviewList({ preview }: { preview: PreviewStep }): ReactElement
                 />
               </>
             )}
-          </View>
+          </CardListItem>
         );
       }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
-  item: { paddingHorizontal: SPACING.lg },
-  firstItem: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastItem: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});

@@ -5,6 +5,7 @@ import type { Goal } from '@/domain/goals/goal';
 import { createGoalDraft, parseGoalDraft } from '@/domain/goals/goal-draft';
 import { type RecordType, selectNextColor } from '@/domain/record-types/record-type';
 import { type RecordTypeDraft, validateRecordTypeDraft } from '@/domain/record-types/record-type-draft';
+import { GoalFields } from '@/features/goals/goal-fields';
 import { useRecordType, useRecordTypes } from '@/features/shared/app-state';
 import { DiscardGuard } from '@/features/shared/discard-guard';
 import { LoadError } from '@/features/shared/query-view';
@@ -27,7 +28,6 @@ import { DeleteTypeButton } from './delete-type-button';
 import { StarterSuggestions } from './starter-suggestions';
 import { TypeFields } from './type-fields';
 import { TypePreview } from './type-preview';
-import { GoalFields } from '@/features/goals/goal-fields';
 
 interface TypeFormProps {
   /** Undefined for a new type. */
@@ -143,10 +143,14 @@ function TypeForm({ storedType, goal = null, entryCount = 0 }: TypeFormProps): R
 
 function StoredTypeEditor({ storedType }: { storedType: RecordType }): ReactElement {
   const { t } = useLingui();
-  const query = useServiceQuery(['typeEditor', storedType.id], async (context) => ({
-    goal: await loadGoal(context, storedType.id),
-    entryCount: (await loadEntryCounts(context))[storedType.id],
-  }));
+  const query = useServiceQuery(
+    ['typeEditor', storedType.id],
+    async (context) => ({
+      goal: await loadGoal(context, storedType.id),
+      entryCount: (await loadEntryCounts(context))[storedType.id],
+    }),
+    { isExclusive: true },
+  );
   if (query.data) return <TypeForm storedType={storedType} {...query.data} />;
   return (
     <Screen title={t`Edit type`} backButton="close">

@@ -1,20 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { SectionList, View } from 'react-native';
 
 import type { ReminderGroups } from '@/domain/reminders/group-reminders';
 import { useToday } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
 import { useServiceQuery } from '@/features/shared/use-service-query';
 import { loadReminderGroups } from '@/services/reminders/load-reminders';
+import { CardListItem, CardListTitle } from '@/ui/card-list';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 import { ScreenFrame, ScreenHeader } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { RADIUS, SPACING } from '@/ui/tokens';
 
 import { ExactAlarmNotice } from './exact-alarm-notice';
 import { NotificationPermissionBanner } from './notification-permission-banner';
@@ -35,7 +32,6 @@ function NoReminders(): ReactElement {
 
 function ReminderList({ upcoming, ended }: ReminderGroups): ReactElement {
   const { t } = useLingui();
-  const { surface } = useColors();
   const sections = [
     { key: 'upcoming', title: t({ message: 'Upcoming', context: 'reminders' }), data: upcoming },
     { key: 'ended', title: t({ message: 'Ended', context: 'reminders' }), data: ended },
@@ -55,23 +51,11 @@ function ReminderList({ upcoming, ended }: ReminderGroups): ReactElement {
           </View>
         ) : undefined
       }
-      renderSectionHeader={({ section }) => (
-        <Text variant="label" tone="secondaryText" role="heading" style={styles.sectionTitle}>
-          {section.title}
-        </Text>
-      )}
+      renderSectionHeader={({ section }) => <CardListTitle>{section.title}</CardListTitle>}
       renderItem={({ item, index, section }) => (
-        <View
-          style={[
-            styles.item,
-            { backgroundColor: surface },
-            index === 0 && styles.firstItem,
-            index === section.data.length - 1 && styles.lastItem,
-          ]}
-        >
-          {index > 0 && <Divider />}
+        <CardListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
           <ReminderRow {...item} />
-        </View>
+        </CardListItem>
       )}
     />
   );
@@ -87,10 +71,3 @@ export function RemindersScreen(): ReactElement {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  item: { paddingHorizontal: SPACING.lg },
-  firstItem: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastItem: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 
 import { useServiceContext } from '@/features/shared/app-state';
 import { useServiceQuery } from '@/features/shared/use-service-query';
@@ -8,10 +8,9 @@ import { loadNotificationPermissions, type NotificationPermissions } from '@/ser
 export function useNotificationPermissions(): NotificationPermissions | undefined {
   const { lifecycle } = useServiceContext().platform;
   // A permission changes with no write, so a result is not shared with a later screen.
-  const { data, refetch } = useServiceQuery(
-    ['notificationPermissions', useId()],
-    loadNotificationPermissions,
-  );
+  const { data, refetch } = useServiceQuery(['notificationPermissions'], loadNotificationPermissions, {
+    isExclusive: true,
+  });
   useEffect(() => lifecycle.subscribe((state) => state === 'active' && void refetch()), [lifecycle, refetch]);
   return data;
 }

@@ -1,11 +1,14 @@
 // Importing this module evaluates echarts, so only lazily loaded modules may import it.
-import { BarChart, HeatmapChart, LineChart } from 'echarts/charts';
-import { GridComponent, VisualMapPiecewiseComponent } from 'echarts/components';
+// Each of these registers one part. The `echarts/charts` and `echarts/components` indexes would bundle every part.
+import 'echarts/lib/chart/bar';
+import 'echarts/lib/chart/heatmap';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/grid';
+import 'echarts/lib/component/visualMapPiecewise';
+
 import { type ECharts, type EChartsInitOpts, init, use as registerModules } from 'echarts/core';
 
 export type ChartRenderer = Exclude<Parameters<typeof registerModules>[0], unknown[] | { install: unknown }>;
-
-registerModules([BarChart, HeatmapChart, LineChart, GridComponent, VisualMapPiecewiseComponent]);
 
 /** `element` is null for a chart that renders to a string. The caller disposes of the chart. */
 export function createChart(
