@@ -62,3 +62,9 @@ it('rejects values that are missing, unreadable or out of range', () => {
     { reason: 'value-out-of-range' },
   ]);
 });
+
+it('rejects a duration whose hours overflow', () => {
+  expect(parseValues(`${'9'.repeat(320)}:00 PM`).rejectedRows).toMatchObject([
+    { reason: 'value-out-of-range' },
+  ]);
+});

@@ -103,7 +103,7 @@ export class ImportBuilder {
       return this.rejectRow(row, 'period-too-long', `${startDate} – ${endDate}`);
 
     const value = content.value === null ? null : roundValue(content.value);
-    if (value !== null && Math.abs(value) > MAX_ABSOLUTE_VALUE)
+    if (value !== null && (Number.isNaN(value) || Math.abs(value) > MAX_ABSOLUTE_VALUE))
       return this.rejectRow(row, 'value-out-of-range', String(content.value));
     if (value !== content.value) this.roundedValueCount += 1;
 

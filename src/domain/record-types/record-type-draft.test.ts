@@ -40,3 +40,7 @@ it.each([
 ])('tells whether "%s" is one emoji', (text, expectedResult) => {
   expect(isSingleEmoji(text)).toBe(expectedResult);
 });
+
+it('replaces control characters in a name with a space', () => {
+  expect(normalizeRecordTypeDraft({ ...draft, name: 'Dog\0walk\n' }).name).toBe('Dog walk');
+});

@@ -23,13 +23,18 @@ export function isSingleEmoji(text: string): boolean {
   return countGraphemes(text) === 1 && EMOJI_CODE_POINT.test(text);
 }
 
+/** Pasted text can hold control characters, and SQLite on Android ends a string at NUL. */
+function cleanLabel(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
 /** The values that are stored for `draft`. */
 export function normalizeRecordTypeDraft(draft: RecordTypeDraft): Pick<RecordType, keyof RecordTypeDraft> {
   const { name, kind, unit, markerKind, color, emoji } = draft;
   return {
-    name: name.trim(),
+    name: cleanLabel(name),
     kind,
-    unit: (kind === 'number' && unit.trim()) || null,
+    unit: (kind === 'number' && cleanLabel(unit)) || null,
     markerKind,
     color,
     emoji: markerKind === 'emoji' ? emoji : null,
