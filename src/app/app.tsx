@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { RecoveryScreen } from '@/features/recovery/recovery-screen';
 import type { Localization } from '@/i18n/localization';
@@ -43,13 +43,20 @@ export function App({ platform }: { platform: Platform }): ReactElement | null {
   const [launchResult, setLaunchResult] = useState<LaunchResult | null>(null);
   const localization = useDeviceLocalization(platform);
   useEffect(() => void launchRuntime(platform).then(setLaunchResult), [platform]);
+  const showRecovery = useCallback(
+    (error: Error) => {
+      queryClient.clear();
+      setLaunchResult({ error });
+    },
+    [queryClient],
+  );
 
   if (!localization || !launchResult) return null;
   return (
     <QueryClientProvider client={queryClient}>
       <LocalizationProvider localization={localization}>
         {'runtime' in launchResult ? (
-          <MainApp runtime={launchResult.runtime} />
+          <MainApp runtime={launchResult.runtime} onClosed={showRecovery} />
         ) : (
           <AppFrame platform={platform} theme="system">
             <RecoveryScreen

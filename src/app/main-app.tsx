@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 
 import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { AppStateContext } from '@/features/shared/app-state';
@@ -10,11 +10,17 @@ import { loadSettings } from '@/services/settings/settings';
 import { AppFrame } from './app-frame';
 import { invalidateAllQueries } from './query-client';
 import { RootNavigator } from './root-navigator';
-import type { Runtime } from './runtime';
+import { closeRuntime, type Runtime } from './runtime';
 import { useDeviceDay } from './use-device-day';
 
+interface MainAppProps {
+  runtime: Runtime;
+  /** Called once the database is closed for recovery. */
+  onClosed: (error: Error) => void;
+}
+
 /** The app once its database is open. */
-export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null {
+export function MainApp({ runtime, onClosed }: MainAppProps): ReactElement | null {
   const { context, syncDevice } = runtime;
   const { platform } = context;
   const queryClient = useQueryClient();
@@ -43,7 +49,14 @@ export function MainApp({ runtime }: { runtime: Runtime }): ReactElement | null 
     [platform, syncDevice],
   );
 
-  const appState = useMemo(() => data && { ...data, context, today }, [data, context, today]);
+  const enterRecovery = useCallback(
+    (error: Error) => void closeRuntime(runtime).finally(() => onClosed(error)),
+    [runtime, onClosed],
+  );
+  const appState = useMemo(
+    () => data && { ...data, context, today, enterRecovery },
+    [data, context, today, enterRecovery],
+  );
   if (!appState) {
     return isError ? (
       <AppFrame platform={platform} theme="system">

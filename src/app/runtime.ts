@@ -56,3 +56,9 @@ export function openRuntime(platform: Platform): Promise<Runtime> {
   }
   return runtime;
 }
+
+/** Closes the database, so that recovery can move its files. The next `openRuntime` opens it again. */
+export async function closeRuntime({ context }: Runtime): Promise<void> {
+  runtimes.delete(context.platform);
+  await context.database.destroy();
+}

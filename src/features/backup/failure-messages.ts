@@ -5,7 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import { InsufficientStorageError, type InvalidBackupReason } from '@/domain/backup/backup-errors';
 import { BYTES_PER_MEGABYTE } from '@/domain/backup/backup-layout';
 import { useFormat } from '@/i18n/localization-context';
-import { isStorageFullError } from '@/services/storage-full-error';
+import { isStorageFullError } from '@/services/storage-errors';
 
 export const INVALID_BACKUP_CAUSES: Record<InvalidBackupReason, MessageDescriptor> = {
   'empty-file': msg`The file is empty.`,

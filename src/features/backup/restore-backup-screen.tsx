@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import { useServiceContext } from '@/features/shared/app-state';
+import { useEnterRecovery, useServiceContext } from '@/features/shared/app-state';
 import type { RootScreenProps } from '@/features/shared/routes';
 import { restoreBackup } from '@/services/backup/restore-backup';
+import { isDatabaseCorruptError } from '@/services/storage-errors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -17,6 +18,13 @@ export function RestoreBackupScreen({ navigation }: RootScreenProps<'RestoreBack
   const context = useServiceContext();
   const { data: currentCounts } = useStoredCounts();
   const flow = useRestoreFlow(context.platform, (backup, options) => restoreBackup(context, backup, options));
+
+  // A damaged database cannot be overwritten in a transaction. Recovery replaces its file.
+  const enterRecovery = useEnterRecovery();
+  const restoreError = flow.state.step === 'restore-failed' ? flow.state.error : null;
+  useEffect(() => {
+    if (restoreError && isDatabaseCorruptError(restoreError)) enterRecovery(restoreError);
+  }, [restoreError, enterRecovery]);
 
   if (flow.state.step !== 'start') {
     return (

@@ -6,6 +6,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleContext, exportSample } from '@test/backup/backup-steps';
 import { buildCurrentSample, buildFullSample } from '@test/backup/sample-data';
+import { chooseBackupFile } from '@test/backup/screen-steps';
 import { createTestPlatform } from '@test/create-test-platform';
 import { NodeSqliteStorage } from '@test/node/node-sqlite-storage';
 import { mountApp, press } from '@test/render-app';
@@ -21,6 +22,14 @@ async function createPhone() {
 
 function damageFile(filePath) {
   writeFileSync(filePath, readFileSync(filePath).fill(0xff, 0, 64));
+}
+
+function damageEntriesTable(filePath) {
+  const database = new DatabaseSync(filePath);
+  const { rootpage } = database.prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'entries'").get();
+  const { page_size: pageSize } = database.prepare('PRAGMA page_size').get();
+  database.close();
+  writeFileSync(filePath, readFileSync(filePath).fill(0xff, (rootpage - 1) * pageSize, rootpage * pageSize));
 }
 
 function raiseVersion(filePath) {
@@ -92,4 +101,24 @@ it('moves nothing when the backup is invalid', async () => {
 
   expect(await screen.findByText('Invalid backup file')).toBeOnTheScreen();
   expect(await files.listNames(files.dataDirectory)).toEqual(['SQLite', 'photos']);
+});
+
+it('takes over when a restore from Settings finds a damaged table', async () => {
+  const platform = await createPhone();
+  damageEntriesTable(platform.sqlite.filePath);
+  const backupBytes = await exportSample(buildFullSample());
+  await mountApp(platform);
+  await press('Settings', 'tab');
+  await chooseBackupFile({ platform }, backupBytes);
+  await press('Restore');
+  await press('Replace');
+  await screen.findByText("Your data couldn't be opened");
+
+  platform.documentPicker.setNextDocument('backup.zip', backupBytes);
+  await press('Restore backup');
+  await press('Restore');
+  await press('Replace');
+  await press('Done');
+
+  expect(await screen.findByRole('button', { name: /^Log Walk/ })).toBeOnTheScreen();
 });

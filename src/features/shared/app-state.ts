@@ -12,6 +12,8 @@ export interface AppState {
   settings: Settings;
   recordTypes: RecordType[];
   today: LocalDate;
+  /** Closes the database and replaces the app with the recovery screen. */
+  enterRecovery: (error: Error) => void;
 }
 
 export const AppStateContext = createContext<AppState | null>(null);
@@ -47,4 +49,8 @@ export function useRecordType(typeId: string | undefined): RecordType | undefine
 export function useWeekStart(): WeekStart {
   const { preferences } = useLocalization();
   return useSettings().weekStart ?? preferences.weekStart;
+}
+
+export function useEnterRecovery(): AppState['enterRecovery'] {
+  return useAppState().enterRecovery;
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { isStorageFullError } from '@/services/storage-full-error';
+import { isStorageFullError } from '@/services/storage-errors';
 import { Notice } from '@/ui/notice';
 
 export function WriteErrorNotice({
