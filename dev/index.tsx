@@ -25,8 +25,10 @@ async function startPreview(): Promise<void> {
     platform.lifecycle.setState('active');
     void syncWidgetView();
   };
+  const blockDatabase = async (): Promise<void> =>
+    void (await (await openRuntime(platform)).context.database.startTransaction().execute());
   // Playwright drives the fakes through these.
-  Object.assign(window, { platform, switchLanguage });
+  Object.assign(window, { platform, switchLanguage, blockDatabase });
   platform.widgets.registerTaskHandler(createWidgetTaskHandler(platform, () => openRuntime(platform)));
   registerRootComponent(() => <PreviewRoot platform={platform} initialView={options.view} />);
 }

@@ -50,3 +50,19 @@ defineScreenshots('goal fields', { scenario: 'demo' }, async (page, capture) => 
   await tap(page, 'Sum', 'radio');
   await capture('goal-fields', { isLongPage: true });
 });
+
+defineScreenshots(
+  'patterns that fail to load',
+  { scenario: 'single', fail: 'reads' },
+  async (page, capture) => {
+    await openPatterns(page, "This couldn't be loaded");
+    await capture('patterns-error');
+  },
+);
+
+defineScreenshots('patterns while they load', { scenario: 'single' }, async (page, capture) => {
+  // An open transaction makes every later query wait.
+  await page.evaluate(() => window.blockDatabase());
+  await openPatterns(page, 'Looking for patterns…');
+  await capture('patterns-loading');
+});

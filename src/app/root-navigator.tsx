@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import { lazy, type ReactElement, Suspense, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ExportBackupScreen } from '@/features/backup/export-backup-screen';
@@ -13,20 +13,24 @@ import { ImportEntriesScreen } from '@/features/entry-import/import-entries-scre
 import { PatternDaysScreen } from '@/features/patterns/pattern-days-screen';
 import { PhotoComparisonScreen } from '@/features/photo-timeline/photo-comparison-screen';
 import { PhotoTimelineScreen } from '@/features/photo-timeline/photo-timeline-screen';
+import { PhotoViewerScreen } from '@/features/photos/photo-viewer-screen';
 import { TypeEditorScreen } from '@/features/record-types/type-editor-screen';
 import { TypeEntriesScreen } from '@/features/record-types/type-entries-screen';
+import { RemindersScreen } from '@/features/reminders/reminders-screen';
+import { SearchScreen } from '@/features/search/search-screen';
 import { AboutScreen } from '@/features/settings/about-screen';
 import { LicencesScreen } from '@/features/settings/licences-screen';
+import type { RootParamList } from '@/features/shared/routes';
 import { useIsRightToLeft } from '@/i18n/localization-context';
 import { createNavigationTheme, useColors } from '@/ui/theme';
 
 import { ExternalRequests } from './external-requests';
 import { HomeScreen } from './home-screen';
-import { SearchScreen } from '@/features/search/search-screen';
-import { RemindersScreen } from '@/features/reminders/reminders-screen';
-import { ReportScreen } from '@/features/report/report-screen';
-import { PhotoViewerScreen } from '@/features/photos/photo-viewer-screen';
-import type { RootParamList } from '@/features/shared/routes';
+
+// The report brings in the statistics libraries, which launch does not need.
+const ReportScreen = lazy(async () => ({
+  default: (await import('@/features/report/report-screen')).ReportScreen,
+}));
 
 const RootStack = createNativeStackNavigator<RootParamList>();
 
@@ -42,7 +46,11 @@ export function RootNavigator(): ReactElement {
       <RootStack.Navigator
         screenOptions={{ headerShown: false }}
         // A native modal covers the root portal host, so each screen has its own.
-        screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
+        screenLayout={({ children }) => (
+          <Portal.Host>
+            <Suspense>{children}</Suspense>
+          </Portal.Host>
+        )}
       >
         <RootStack.Screen name="Home" component={HomeScreen} />
         <RootStack.Screen

@@ -1,4 +1,8 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
+
+// The Jest preset reports version 1000.0, which Paper takes for 0.0 and so enables an unsupported animation.
+Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
 
 configure({ asyncUtilTimeout: 15_000 });
 

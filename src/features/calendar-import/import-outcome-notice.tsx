@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { WriteErrorNotice } from '@/features/shared/write-error-notice';
 import { useFormat } from '@/i18n/localization-context';
 import { MAX_EVENTS_PER_IMPORT } from '@/services/calendar-import/import-calendars';
-import { isStorageFullError } from '@/services/storage-full-error';
+import { isStorageFullError } from '@/services/storage-errors';
 import { Notice } from '@/ui/notice';
 
 import type { CalendarImport } from './use-calendar-import';

@@ -10,7 +10,7 @@ import { WriteErrorNotice } from '@/features/shared/write-error-notice';
 import type { PhotoSource } from '@/platform/photo-picker';
 import { deleteUnsavedPhoto, type PhotoPickResult } from '@/services/photos/pick-photo';
 import { runInBackground } from '@/services/run-in-background';
-import { isStorageFullError } from '@/services/storage-full-error';
+import { isStorageFullError } from '@/services/storage-errors';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { layout } from '@/ui/layout';

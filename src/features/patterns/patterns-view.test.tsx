@@ -85,3 +85,18 @@ it('shows the cached result when the segment opens again', async () => {
 
   expect(screen.getByText('See the days')).toBeVisible();
 });
+
+it('finds the pattern with Retry after a failed read', async () => {
+  const { platform } = await openAnalysis(HEADACHE_AFTER_WINE);
+  await screen.findByText('By type');
+  platform.sqlite.beforeStatement = () => {
+    throw new Error('disk I/O error');
+  };
+  await press('Patterns', 'radio');
+  await screen.findByText("This couldn't be loaded");
+  platform.sqlite.beforeStatement = () => undefined;
+
+  await press('Retry');
+
+  expect(await screen.findByText('Headache is more common the day after Wine')).toBeVisible();
+});

@@ -9,7 +9,7 @@ import {
   type ReportLimit,
   ReportLimitError,
 } from '@/domain/report/report-limits';
-import { isStorageFullError } from '@/services/storage-full-error';
+import { isStorageFullError } from '@/services/storage-errors';
 import { Notice } from '@/ui/notice';
 
 export function ReportLimitNotice({ limit }: { limit: ReportLimit }): ReactElement {
