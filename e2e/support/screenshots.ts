@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { applyFontScale } from './font-scale';
 import { openPreview, test } from './preview';
+import { checkControls } from './accessibility';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
@@ -33,6 +34,7 @@ async function captureVariants(page: Page, name: string, { isLongPage = false } 
     await page.waitForTimeout(languageTag ? 1500 : 500);
     const restoreFontScale = fontScale && (await applyFontScale(page, fontScale));
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+    if (variantName === 'small') await checkControls(page, name);
     if (restoreFontScale) await restoreFontScale();
     if (languageTag) await switchLanguage(page, 'en-US');
   }
