@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from './layout';
 import { COMPACT_FONT_SCALE, Text } from './text';
 import { useColors } from './theme';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { MIN_TARGET_SIZE, mixColors, RADIUS, SPACING, TINT } from './tokens';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -28,7 +28,9 @@ export function SegmentedControl<Value>({
   label,
   disabled,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { outline, surface } = useColors();
+  const { outline, surface, text, isDark } = useColors();
+  // The thumb is lighter than its track in both themes.
+  const thumbColor = isDark ? mixColors(text, outline, TINT.chip) : surface;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: outline }]}>
       {options.map((option) => {
@@ -42,7 +44,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: surface }]}>
+            <View style={[styles.thumb, isSelected && { backgroundColor: thumbColor }]}>
               <Text
                 variant={isSelected ? 'label' : 'detail'}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -24,6 +24,8 @@ interface TypeChipProps {
 }
 
 const LINE_HEIGHT = 22;
+// Fits a card on the narrowest phone, and leaves the next chip of a scrolling row in view.
+const MAX_WIDTH = 270;
 
 export function TypeChip({
   recordType,
@@ -70,7 +72,7 @@ export function TypeChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: RADIUS.round, maxWidth: '100%', paddingStart: 2 },
+  chip: { borderRadius: RADIUS.round, maxWidth: MAX_WIDTH, paddingStart: 2 },
   // Paper pads the icon on its left only, and this balances it.
   marker: { minWidth: 18, marginRight: SPACING.sm },
   text: {
@@ -80,8 +82,9 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
     marginVertical: (MIN_TARGET_SIZE - LINE_HEIGHT) / 2,
     flexShrink: 1,
-    marginStart: 0,
-    marginEnd: SPACING.md + 2,
+    marginLeft: 0,
+    marginRight: 0,
+    paddingEnd: SPACING.md + 2,
   },
   detail: { fontWeight: '700' },
 });

@@ -15,7 +15,7 @@ interface TypeMultiSelectProps {
   onChange: (selectedIds: string[]) => void;
 }
 
-/** A "Types" heading with "Select all" or "Clear", above one chip per type. */
+/** A "Types" heading with "Select all" or "Deselect all", above one chip per type. */
 export function TypeMultiSelect({ recordTypes, selectedIds, onChange }: TypeMultiSelectProps): ReactElement {
   const { t } = useLingui();
   const allIds = recordTypes.map(({ id }) => id);
@@ -29,7 +29,7 @@ export function TypeMultiSelect({ recordTypes, selectedIds, onChange }: TypeMult
         <Button
           variant="text"
           size="compact"
-          label={isEverySelected ? t`Clear` : t`Select all`}
+          label={isEverySelected ? t`Deselect all` : t`Select all`}
           onPress={() => onChange(isEverySelected ? [] : allIds)}
         />
       </View>

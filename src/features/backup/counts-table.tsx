@@ -41,7 +41,9 @@ export function CountsTable({ counts, currentCounts }: CountsTableProps): ReactE
           <Cell variant="caption" tone="secondaryText">
             {t({ message: 'Now', comment: 'Column heading: the data on this phone, beside "Backup"' })}
           </Cell>
-          <Cell variant="caption" tone="secondaryText">{t`Backup`}</Cell>
+          <Cell variant="caption" tone="secondaryText">
+            {t({ message: 'Backup', context: 'narrow column' })}
+          </Cell>
         </View>
       )}
       {rows.map(({ name, icon, title }, index) => {

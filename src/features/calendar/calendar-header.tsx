@@ -88,7 +88,7 @@ export function CalendarHeader({
       <Button
         variant="secondary"
         size="compact"
-        label={t`Today`}
+        label={t({ message: 'Today', context: 'narrow button' })}
         onPress={() => onChangeMonth(getYearMonth(today))}
       />
       {isPickerOpen && (

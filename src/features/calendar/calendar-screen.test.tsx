@@ -22,6 +22,15 @@ describe('logging today', () => {
     expect(await findButton('Thursday, January 21, 2027, Today, Walk')).toBeOnTheScreen();
   });
 
+  it('leads to the new entry with one more tap', async () => {
+    await renderApp({ recordTypes: [walk] });
+    await press('Log Walk');
+
+    await press('Edit entry');
+
+    expect(await screen.findByLabelText('Memo')).toBeOnTheScreen();
+  });
+
   it('re-renders only the week that changed', async () => {
     const describeDay = jest.spyOn(describeDayModule, 'describeDay');
     await renderApp({ recordTypes: [walk] });

@@ -108,7 +108,13 @@ const styles = StyleSheet.create({
   todayOutline: { position: 'absolute', inset: 0, borderRadius: RADIUS.cell, borderWidth: 1.5 },
   numberRow: { height: DAY_NUMBER_HEIGHT, paddingTop: 3 },
   numberCircle: { width: 24, height: 24, borderRadius: RADIUS.round },
-  holiday: { fontSize: 10, lineHeight: HOLIDAY_HEIGHT, textAlign: 'center', paddingHorizontal: 2 },
+  holiday: {
+    fontSize: 10,
+    lineHeight: HOLIDAY_HEIGHT,
+    textAlign: 'center',
+    writingDirection: 'auto',
+    paddingHorizontal: 2,
+  },
   markRow: {
     height: MARK_ROW_HEIGHT,
     flexDirection: 'row',

@@ -46,7 +46,7 @@ it('shares only the chosen types', async () => {
 it('asks for a type when none is chosen', async () => {
   await openExport(history);
 
-  await press('Clear');
+  await press('Deselect all');
 
   expect(screen.getByRole('button', { name: 'Choose at least one type' })).toBeDisabled();
 });

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/ui/button';
 import { layout } from '@/ui/layout';
 import { COMPACT_FONT_SCALE, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -12,13 +13,14 @@ const TIMEOUT_MILLISECONDS = 8000;
 
 interface UndoBarProps {
   typeName: string;
+  onEdit: () => void;
   onUndo: () => void;
   onTimeout: () => void;
 }
 
-export function UndoBar({ typeName, onUndo, onTimeout }: UndoBarProps): ReactElement {
+export function UndoBar({ typeName, onEdit, onUndo, onTimeout }: UndoBarProps): ReactElement {
   const { t } = useLingui();
-  const { text } = useColors();
+  const { text, surface } = useColors();
   const message = t`${typeName} logged`;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -38,6 +40,7 @@ export function UndoBar({ typeName, onUndo, onTimeout }: UndoBarProps): ReactEle
       >
         {message}
       </Text>
+      <IconButton icon="pencil-outline" color={surface} label={t`Edit entry`} onPress={onEdit} />
       <Touchable onPress={onUndo} style={[layout.center, styles.undo]}>
         <Text variant="label" tone="surface" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{t`Undo`}</Text>
       </Touchable>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import type { LocalDate } from '@/domain/dates/local-date';
@@ -23,6 +24,7 @@ interface QuickEntryControls {
 /** Without `date`, an entry gets the date at the moment of the tap. */
 export function useQuickEntry(date?: LocalDate): QuickEntryControls {
   const { haptics, clock } = useServiceContext().platform;
+  const navigation = useNavigation();
   const [numberType, setNumberType] = useState<RecordType | null>(null);
   const [loggedEntry, setLoggedEntry] = useState<Entry | null>(null);
   const loggedType = useRecordType(loggedEntry?.typeId);
@@ -56,6 +58,10 @@ export function useQuickEntry(date?: LocalDate): QuickEntryControls {
         <UndoBar
           key={loggedEntry.id}
           typeName={loggedType.name}
+          onEdit={() => {
+            hideUndo();
+            navigation.navigate('EntryEditor', { entryId: loggedEntry.id });
+          }}
           onUndo={() => undo.mutate(loggedEntry.id)}
           onTimeout={hideUndo}
         />

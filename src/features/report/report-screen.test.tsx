@@ -69,7 +69,7 @@ it('moves the start date back when the end date is set before it', async () => {
 it('asks for a type when none is chosen', async () => {
   await openReport();
 
-  await press('Clear');
+  await press('Deselect all');
 
   await screen.findByText('Choose at least one type');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled());

@@ -77,5 +77,5 @@ export function SetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
-  alternatives: { justifyContent: 'space-between' },
+  alternatives: { justifyContent: 'space-around', rowGap: 0 },
 });
