@@ -30,6 +30,7 @@ const SCENARIO_BUILDERS: Record<string, (today: LocalDate) => SeedData> = {
   single: buildSingleEntryScenario,
   demo: buildDemoScenario,
   crowded: buildCrowdedScenario,
+  year: (today) => generateLargeHistory(10_000, today),
   large: (today) => generateLargeHistory(100_000, today),
 };
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { lazy, type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
 
 import { CalendarScreen } from '@/features/calendar/calendar-screen';
 import { TypesScreen } from '@/features/record-types/types-screen';
@@ -9,12 +9,8 @@ import { SetupScreen } from '@/features/setup/setup-screen';
 import { useSettings } from '@/features/shared/app-state';
 import type { TabParamList } from '@/features/shared/routes';
 
+import { getAnalysisTab } from './lazy-screens';
 import { TabBar } from './tab-bar';
-
-// Analysis brings in the statistics libraries, which launch does not need.
-const AnalysisTab = lazy(async () => ({
-  default: (await import('@/features/analysis/analysis-tab')).AnalysisTab,
-}));
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -22,13 +18,9 @@ export function HomeScreen(): ReactElement {
   const { t } = useLingui();
   if (!useSettings().onboarded) return <SetupScreen />;
   return (
-    <Tabs.Navigator
-      screenLayout={({ children }) => <Suspense>{children}</Suspense>}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ title: t`Calendar` }} />
-      <Tabs.Screen name="Analysis" component={AnalysisTab} options={{ title: t`Analysis` }} />
+      <Tabs.Screen name="Analysis" getComponent={getAnalysisTab} options={{ title: t`Analysis` }} />
       <Tabs.Screen name="Types" component={TypesScreen} options={{ title: t`Types` }} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t`Settings` }} />
     </Tabs.Navigator>

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement, Suspense, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ExportBackupScreen } from '@/features/backup/export-backup-screen';
@@ -26,11 +26,7 @@ import { createNavigationTheme, useColors } from '@/ui/theme';
 
 import { ExternalRequests } from './external-requests';
 import { HomeScreen } from './home-screen';
-
-// The report brings in the statistics libraries, which launch does not need.
-const ReportScreen = lazy(async () => ({
-  default: (await import('@/features/report/report-screen')).ReportScreen,
-}));
+import { getReportScreen } from './lazy-screens';
 
 const RootStack = createNativeStackNavigator<RootParamList>();
 
@@ -46,11 +42,7 @@ export function RootNavigator(): ReactElement {
       <RootStack.Navigator
         screenOptions={{ headerShown: false }}
         // A native modal covers the root portal host, so each screen has its own.
-        screenLayout={({ children }) => (
-          <Portal.Host>
-            <Suspense>{children}</Suspense>
-          </Portal.Host>
-        )}
+        screenLayout={({ children }) => <Portal.Host>{children}</Portal.Host>}
       >
         <RootStack.Screen name="Home" component={HomeScreen} />
         <RootStack.Screen
@@ -77,7 +69,7 @@ export function RootNavigator(): ReactElement {
         <RootStack.Screen name="ImportCalendar" component={ImportCalendarScreen} />
         <RootStack.Screen name="ExportBackup" component={ExportBackupScreen} />
         <RootStack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
-        <RootStack.Screen name="Report" component={ReportScreen} />
+        <RootStack.Screen name="Report" getComponent={getReportScreen} />
         <RootStack.Screen name="ExportCsv" component={ExportCsvScreen} />
         <RootStack.Screen name="ImportEntries" component={ImportEntriesScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />

@@ -45,7 +45,7 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
       calendar: 'gregory',
-      hourCycle: 'h23',
+      hour12: false,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -1,0 +1,16 @@
+// These screens bring in the statistics libraries, which launch does not need. A synchronous require shows
+// a screen in the same frame, while React.lazy would hold its Suspense fallback for 300 ms.
+/* eslint-disable @typescript-eslint/no-require-imports */
+import type { ComponentType } from 'react';
+
+import type { RootScreenProps } from '@/features/shared/routes';
+
+export function getAnalysisTab(): ComponentType {
+  return (require('@/features/analysis/analysis-tab') as typeof import('@/features/analysis/analysis-tab'))
+    .AnalysisTab;
+}
+
+export function getReportScreen(): ComponentType<RootScreenProps<'Report'>> {
+  return (require('@/features/report/report-screen') as typeof import('@/features/report/report-screen'))
+    .ReportScreen;
+}
