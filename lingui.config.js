@@ -25,6 +25,7 @@ module.exports = {
     'ar',
   ],
   catalogs: [{ path: '<rootDir>/src/i18n/locales/{locale}', include: ['src'], exclude: ['**/*.test.*'] }],
-  compileNamespace: 'ts',
+  // As object literals the catalogs share their keys in the bytecode, which JSON.parse strings cannot.
+  compileNamespace: 'json',
   format: formatter({ lineNumbers: false }),
 };

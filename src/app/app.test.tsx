@@ -4,7 +4,7 @@ import { buildRecordType } from '@test/builders';
 import { renderApp } from '@test/render-app';
 
 const LAZY_MODULES =
-  /echarts|zrender|holidays\.json|countries\.json|licences\.json|unicode-emoji-json|papaparse|@stdlib|i18n\/locales\/(?!en\.)/;
+  /echarts|zrender|holidays\.json|countries\.json|licences\.json|unicode-emoji-json|papaparse|jstat|i18n\/locales\/(?!en\.)/;
 
 // This test is first, because the module registry is shared by the file.
 it('evaluates no chart library, data file, importer or other catalog at launch', async () => {

@@ -1,4 +1,4 @@
-// These screens bring in the statistics libraries, which launch does not need. A synchronous require shows
+// These screens bring in the statistics library, which launch does not need. A synchronous require shows
 // a screen in the same frame, while React.lazy would hold its Suspense fallback for 300 ms.
 /* eslint-disable @typescript-eslint/no-require-imports */
 import type { ComponentType } from 'react';

@@ -1,6 +1,6 @@
 import './polyfills';
 
-import { CATALOG_LOADERS } from './catalogs';
+import { CATALOG_LOADERS, loadMessages } from './catalogs';
 import linguiConfig from '../../lingui.config';
 
 // A compiled message is a list of tokens: text, [name], or [name, 'plural', { form: message }].
@@ -24,14 +24,14 @@ it('has a loader for each configured locale', () => {
 
 describe.each(Object.keys(CATALOG_LOADERS))('the %s catalog', (language) => {
   it('has the placeholders of the English one', async () => {
-    const { messages } = await CATALOG_LOADERS[language]();
-    const { messages: englishMessages } = await CATALOG_LOADERS.en();
+    const messages = await loadMessages(language);
+    const englishMessages = await loadMessages('en');
 
     expect(mapMessages(messages, listPlaceholders)).toEqual(mapMessages(englishMessages, listPlaceholders));
   });
 
   it('has every plural form that counts up to 200 need', async () => {
-    const { messages } = await CATALOG_LOADERS[language]();
+    const messages = await loadMessages(language);
     const pluralRules = new Intl.PluralRules(language);
     const requiredForms = ['other', ...Array.from({ length: 201 }, (_, count) => pluralRules.select(count))];
 

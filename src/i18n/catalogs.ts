@@ -2,26 +2,32 @@ import type { Messages } from '@lingui/core';
 
 /** Dynamic imports, so that only the active catalog is evaluated. */
 export const CATALOG_LOADERS = {
-  en: () => import('./locales/en'),
-  ko: () => import('./locales/ko'),
-  ja: () => import('./locales/ja'),
-  'zh-Hans': () => import('./locales/zh-Hans'),
-  'zh-Hant': () => import('./locales/zh-Hant'),
-  es: () => import('./locales/es'),
-  'pt-BR': () => import('./locales/pt-BR'),
-  fr: () => import('./locales/fr'),
-  de: () => import('./locales/de'),
-  it: () => import('./locales/it'),
-  nl: () => import('./locales/nl'),
-  pl: () => import('./locales/pl'),
-  ru: () => import('./locales/ru'),
-  uk: () => import('./locales/uk'),
-  tr: () => import('./locales/tr'),
-  id: () => import('./locales/id'),
-  vi: () => import('./locales/vi'),
-  th: () => import('./locales/th'),
-  hi: () => import('./locales/hi'),
-  ar: () => import('./locales/ar'),
-} satisfies Record<string, () => Promise<{ messages: Messages }>>;
+  en: () => import('./locales/en.json'),
+  ko: () => import('./locales/ko.json'),
+  ja: () => import('./locales/ja.json'),
+  'zh-Hans': () => import('./locales/zh-Hans.json'),
+  'zh-Hant': () => import('./locales/zh-Hant.json'),
+  es: () => import('./locales/es.json'),
+  'pt-BR': () => import('./locales/pt-BR.json'),
+  fr: () => import('./locales/fr.json'),
+  de: () => import('./locales/de.json'),
+  it: () => import('./locales/it.json'),
+  nl: () => import('./locales/nl.json'),
+  pl: () => import('./locales/pl.json'),
+  ru: () => import('./locales/ru.json'),
+  uk: () => import('./locales/uk.json'),
+  tr: () => import('./locales/tr.json'),
+  id: () => import('./locales/id.json'),
+  vi: () => import('./locales/vi.json'),
+  th: () => import('./locales/th.json'),
+  hi: () => import('./locales/hi.json'),
+  ar: () => import('./locales/ar.json'),
+} satisfies Record<string, () => Promise<unknown>>;
 
 export type Language = keyof typeof CATALOG_LOADERS;
+
+export async function loadMessages(language: Language): Promise<Messages> {
+  const { default: catalog } = await CATALOG_LOADERS[language]();
+  // The type checker widens the tuples in JSON to arrays.
+  return catalog.messages as unknown as Messages;
+}

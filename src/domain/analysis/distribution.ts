@@ -27,7 +27,7 @@ export interface Distribution {
   untimedEntryCount: number;
 }
 
-export function getTimeOfDay(hour: number): TimeOfDay {
+function getTimeOfDay(hour: number): TimeOfDay {
   if (hour < 5 || hour >= 21) return 'night';
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';

@@ -10,7 +10,7 @@ import {
 import { getMonthRange, getYearMonth, type YearMonth } from '@/domain/dates/year-month';
 
 export const HEATMAP_WEEK_COUNT = 26;
-export const HEATMAP_STEP_COUNT = 5;
+const HEATMAP_STEP_COUNT = 5;
 
 export interface HeatmapDay {
   date: LocalDate;

@@ -1,4 +1,4 @@
-import getStudentQuantile from '@stdlib/stats-base-dists-t-quantile';
+import { studentt } from 'jstat';
 
 import { addDays, type DateRange, type LocalDate } from '@/domain/dates/local-date';
 
@@ -19,7 +19,7 @@ export function calculatePredictionRange(recent: RecentIntervals, expectedDate: 
   const tailProbability = (1 - Math.min(COVERAGE / (1 - outlierShare), MAX_INLIER_COVERAGE)) / 2;
   const meanDays = calculateMean(intervals);
   const standardError = calculateStandardDeviation(intervals) * Math.sqrt(1 + 1 / intervals.length);
-  const marginDays = getStudentQuantile(1 - tailProbability, intervals.length - 1) * standardError;
+  const marginDays = studentt.inv(1 - tailProbability, intervals.length - 1) * standardError;
 
   // The observed quantiles keep the coverage when the intervals are not normally distributed.
   const minDays = Math.min(meanDays - marginDays, calculateQuantile(intervals, tailProbability));

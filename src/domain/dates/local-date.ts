@@ -97,7 +97,7 @@ export function listDatesInRange(range: DateRange): LocalDate[] {
   return Array.from({ length: countDaysInRange(range) }, (_, offset) => fromEpochDay(startDay + offset));
 }
 
-export function getWeekdayOfEpochDay(epochDay: number): Weekday {
+function getWeekdayOfEpochDay(epochDay: number): Weekday {
   return ((((epochDay + EPOCH_WEEKDAY) % 7) + 7) % 7) as Weekday;
 }
 

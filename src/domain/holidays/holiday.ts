@@ -13,8 +13,8 @@ export interface HolidayLocation {
   region: string | null;
 }
 
-export const FIRST_HOLIDAY_YEAR = 2020;
-export const LAST_HOLIDAY_YEAR = 2037;
+const FIRST_HOLIDAY_YEAR = 2020;
+const LAST_HOLIDAY_YEAR = 2037;
 
 /** In the bundled file: a national holiday that some region lacks. It applies only when no region is chosen. */
 export const WHOLE_COUNTRY_REGION = '*';

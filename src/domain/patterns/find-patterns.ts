@@ -1,4 +1,4 @@
-import getNormalProbability from '@stdlib/stats-base-dists-normal-cdf';
+import { normal } from 'jstat';
 
 import type { LocalDate } from '@/domain/dates/local-date';
 
@@ -43,7 +43,7 @@ interface TestResult {
 
 /** One-sided, with the Bonferroni correction. */
 function isSignificant(zScore: number, direction: Direction, hypothesisCount: number): boolean {
-  const pValue = getNormalProbability(-zScore, 0, 1);
+  const pValue = normal.cdf(-zScore, 0, 1);
   return pValue * Math.max(hypothesisCount, MIN_HYPOTHESIS_COUNT) < FAMILY_ERROR_RATES[direction];
 }
 

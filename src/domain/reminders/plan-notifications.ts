@@ -12,7 +12,7 @@ import {
 import type { ReminderDetails, ReminderRepeat } from './reminder';
 
 /** iOS keeps 64 pending notifications per app. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 
 /** How late Android can deliver an inexact alarm. */
 const MAX_DELIVERY_DELAY_MILLISECONDS = 3_600_000;

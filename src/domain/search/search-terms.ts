@@ -1,7 +1,7 @@
 import { createSearchKey } from '@/domain/text/search-key';
 
 /** It bounds the number of terms, and so the size of the SQL statement. */
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 
 /** The distinct words of `query` as search keys. An entry matches when it contains all of them. */
 export function parseSearchTerms(query: string): string[] {

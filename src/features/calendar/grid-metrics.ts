@@ -9,7 +9,7 @@ export const MARK_ROW_HEIGHT = 15;
 export const MARKS_PER_ROW = 3;
 export const OVERFLOW_HEIGHT = 12;
 export const LABELED_LANE_HEIGHT = 16;
-export const THIN_LANE_HEIGHT = 6;
+const THIN_LANE_HEIGHT = 6;
 
 export function getCellMetrics(weekHeight: number): CellMetrics {
   return {

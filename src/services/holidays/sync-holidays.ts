@@ -49,7 +49,7 @@ async function storeHolidays(
 }
 
 /** Reads the chosen location's holidays again. When the source fails, the cached ones stay and the failure is recorded. */
-export async function syncHolidays(context: ServiceContext): Promise<void> {
+async function syncHolidays(context: ServiceContext): Promise<void> {
   const settings = await getSettings(context.database);
   const location = getHolidayLocation(settings);
   const holidays = await readHolidays(context, location);

@@ -10,7 +10,7 @@ import { SPACING } from '@/ui/tokens';
 
 import { CHART_FONT_SIZE } from './use-chart-theme';
 
-export const LABEL_ROW_HEIGHT = 22;
+const LABEL_ROW_HEIGHT = 22;
 const MAX_LABEL_WIDTH = 96;
 
 export interface AxisLabel {
