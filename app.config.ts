@@ -83,6 +83,7 @@ const config: ExpoConfig = {
     infoPlist: { ...englishStrings.ios, CFBundleAllowMixedLocalizations: true },
   },
   plugins: [
+    ['expo-asset', { assets: ['./assets/holidays.json'] }],
     ['expo-calendar', { remindersPermission: false }],
     ['expo-localization', { supportedLocales: LOCALES, supportsRTL: true }],
     ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],

@@ -19,12 +19,12 @@ import { ZipJsArchive } from '@test/fakes/zip-js-archive';
 import { BrowserFileSystem } from './browser-file-system';
 import { createBrowserDocumentPicker, createBrowserShareSheet } from './browser-file-transfer';
 import { createBrowserPhotoPicker } from './browser-photo-picker';
+import { addPrintDialog } from './browser-print-dialog';
 import { createDemoCalendars } from './demo-calendars';
 import { loadPreviewChartView } from './preview-chart-view';
 import { getPreviewPreferences } from './preview-locale';
 import type { PreviewOptions } from './preview-options';
 import { PreviewSqliteStorage } from './preview-sqlite';
-import { addPrintDialog } from './browser-print-dialog';
 
 export interface PreviewPlatform extends Platform {
   deepLinks: FakeDeepLinks;
@@ -69,7 +69,7 @@ export async function createPreviewPlatform(options: PreviewOptions): Promise<Pr
     haptics: new FakeHaptics(),
     holidaySource: options.failures.includes('holidays')
       ? Object.assign(new FakeHolidaySource(), { shouldFail: true })
-      : createBundledHolidaySource(),
+      : createBundledHolidaySource(async () => (await import('../assets/holidays.json')).default),
     lifecycle,
     loadChartView: loadPreviewChartView,
     locale: new FakeDeviceLocale(getPreviewPreferences(options.languageTag)),

@@ -3,7 +3,7 @@ import countries from '../../assets/countries.json';
 import records from '../../assets/holidays.json';
 
 const listDates = async (...parameters) =>
-  (await createBundledHolidaySource().getHolidays(...parameters)).map(({ date }) => date);
+  (await createBundledHolidaySource(async () => records).getHolidays(...parameters)).map(({ date }) => date);
 
 it('has holidays in 2020 and 2037 for at least 195 countries', () => {
   const listCountries = (year) =>

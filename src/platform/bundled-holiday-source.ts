@@ -14,11 +14,8 @@ const HOLIDAYS_SCHEMA = v.array(
   }),
 );
 
-async function loadBundledRecords(): Promise<unknown> {
-  return (await import('../../assets/holidays.json')).default;
-}
-
-export function createBundledHolidaySource(loadRecords = loadBundledRecords): HolidaySource {
+/** `loadRecords` resolves to the parsed content of assets/holidays.json. */
+export function createBundledHolidaySource(loadRecords: () => Promise<unknown>): HolidaySource {
   // A sync asks for each year of one country, so the file is searched and validated once per country.
   let cache: { country: string; holidays: v.InferOutput<typeof HOLIDAYS_SCHEMA> } | undefined;
   return {

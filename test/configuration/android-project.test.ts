@@ -160,3 +160,7 @@ it('does not require a camera', () => {
     { $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' } },
   ]);
 });
+
+it('embeds the holiday data as an asset', () => {
+  expect(existsSync(getSourcePath('main/assets/holidays.json'))).toBe(true);
+});

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import { createBundledHolidaySource } from '@/platform/bundled-holiday-source';
 import type { Platform } from '@/platform/platform';
 
 import { expoAppSwitcher } from './app-switcher';
@@ -12,6 +11,7 @@ import { expoDeepLinks, expoHaptics, expoLifecycle } from './device';
 import { expoDeviceAuthenticator } from './device-authenticator';
 import { createExpoDocumentPicker } from './document-picker';
 import { expoFileSystem } from './file-system';
+import { expoHolidaySource } from './holiday-source';
 import { expoClock, expoDeviceLocale } from './localization';
 import { createExpoNotificationScheduler } from './notification-scheduler';
 import { createExpoPhotoPicker } from './photo-picker';
@@ -33,7 +33,7 @@ export function createExpoPlatform(): Platform {
     documentPicker: createExpoDocumentPicker(expoFileSystem),
     files: expoFileSystem,
     haptics: expoHaptics,
-    holidaySource: createBundledHolidaySource(),
+    holidaySource: expoHolidaySource,
     lifecycle: expoLifecycle,
     loadChartView: loadNativeChartView,
     locale: expoDeviceLocale,
