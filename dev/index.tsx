@@ -12,6 +12,8 @@ import { PreviewRoot } from './preview-root';
 import { loadScenario } from './scenarios/load-scenario';
 
 async function startPreview(): Promise<void> {
+  // Otherwise the browser takes a swipe to the right for its back gesture.
+  document.documentElement.style.overscrollBehavior = 'none';
   const options = parsePreviewOptions(location.search);
   const platform = await createPreviewPlatform(options);
   await Promise.all([loadScenario(platform, options), loadAsync({ MaterialDesignIcons: iconFont })]);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ThemePreference } from '@/domain/settings/settings';
 import type { Platform } from '@/platform/platform';
 import { layout } from '@/ui/layout';
+import { ReducedMotionProvider } from '@/ui/reduced-motion';
 import { ThemeProvider, useColors } from '@/ui/theme';
 
 function Background({ children }: { children: ReactNode }): ReactElement {
@@ -27,8 +28,10 @@ interface AppFrameProps {
 export function AppFrame({ platform, theme, children }: AppFrameProps): ReactElement {
   useEffect(() => platform.lifecycle.hideSplashScreen(), [platform]);
   return (
-    <ThemeProvider preference={theme}>
-      <Background>{children}</Background>
-    </ThemeProvider>
+    <ReducedMotionProvider>
+      <ThemeProvider preference={theme}>
+        <Background>{children}</Background>
+      </ThemeProvider>
+    </ReducedMotionProvider>
   );
 }

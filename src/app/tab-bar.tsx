@@ -54,7 +54,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               tone={isSelected ? 'text' : 'secondaryText'}
               numberOfLines={1}
               maxFontSizeMultiplier={1}
-              style={isSelected && styles.selectedLabel}
+              style={[styles.label, isSelected && styles.selectedLabel]}
             >
               {title}
             </Text>
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   indicator: { width: 58, height: 30, borderRadius: RADIUS.round },
+  // The longest translation fits a quarter of a 360-point screen at this size.
+  label: { fontSize: 12 },
   selectedLabel: { fontWeight: '600' },
 });

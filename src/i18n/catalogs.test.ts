@@ -32,7 +32,7 @@ describe.each(Object.keys(CATALOG_LOADERS))('the %s catalog', (language) => {
 
   it('has every plural form that counts up to 200 need', async () => {
     const messages = await loadMessages(language);
-    const pluralRules = new Intl.PluralRules(language);
+    const pluralRules = new Intl.PluralRules(language.split('-')[0]);
     const requiredForms = ['other', ...Array.from({ length: 201 }, (_, count) => pluralRules.select(count))];
 
     const incompletePlurals = Object.values(messages)

@@ -13,7 +13,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from './layout';
-import { useAnimationDuration, useColors } from './theme';
+import { useAnimationDuration } from './reduced-motion';
+import { useColors } from './theme';
 import { RADIUS, SCRIM_COLOR, SPACING } from './tokens';
 
 const DISMISS_DISTANCE = 96;
@@ -41,7 +42,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const duration = useAnimationDuration(240);
-  const [offset] = useState(() => new Animated.Value(height));
+  const [offset] = useState(() => new Animated.Value(duration > 0 ? height : 0));
 
   const slideTo = useCallback(
     (toValue: number, onFinish?: () => void) =>

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider, useTheme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import type { ThemePreference } from '@/domain/settings/settings';
 
@@ -98,9 +98,4 @@ export function useColors(): Colors {
 /** `color` mixed into the surface. Text on a tint uses the text colour. */
 export function useTint(color: string, ratio: number = TINT.chip): string {
   return mixColors(color, useColors().surface, ratio);
-}
-
-/** 0 while the system asks for reduced motion. */
-export function useAnimationDuration(milliseconds: number): number {
-  return useTheme().animation.scale * milliseconds;
 }

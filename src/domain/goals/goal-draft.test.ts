@@ -39,3 +39,9 @@ it.each([
 ])('refuses at least "%s" times as %s', (targetText, reason) => {
   expect(parseGoalDraft(buildDraft({ targetText }), 'count', '.')).toEqual({ ok: false, reason });
 });
+
+it("measures a number type's new goal in its unit", () => {
+  const draft = { ...createGoalDraft(null, '.'), isEnabled: true };
+
+  expect(parseGoalDraft(draft, 'number', '.')).toMatchObject({ goal: { metric: 'total' } });
+});

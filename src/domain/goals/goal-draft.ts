@@ -21,7 +21,7 @@ export type GoalParseResult =
 
 export function createGoalDraft(goal: Goal | null, decimalSeparator: DecimalSeparator): GoalDraft {
   if (!goal)
-    return { isEnabled: false, comparison: 'at-least', metric: 'count', interval: 'week', targetText: '3' };
+    return { isEnabled: false, comparison: 'at-least', metric: 'total', interval: 'week', targetText: '3' };
   const { comparison, metric, interval, target } = goal;
   return {
     isEnabled: true,

@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { FONT_SIZE, MIN_TARGET_SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-const YEAR_PATTERN = /(\d{4}[年년]?)/;
+const YEAR_PATTERN = /(\d{4}(?:[年년]|\s[гр]\.)?)/;
 // Estimates that choose a title size with no measuring pass.
 const ACTIONS_WIDTH = 205;
 const CHARACTER_WIDTH_EM = 0.52;

@@ -17,7 +17,7 @@ import {
   type YearMonth,
 } from '@/domain/dates/year-month';
 import { useIsRightToLeft } from '@/i18n/localization-context';
-import { useAnimationDuration } from '@/ui/theme';
+import { useAnimationDuration } from '@/ui/reduced-motion';
 
 export const GRID_PADDING = 6;
 

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/ui/layout';
-import { useAnimationDuration } from '@/ui/theme';
+import { useAnimationDuration } from '@/ui/reduced-motion';
 
 import { applyTouchMove, NO_ZOOM, type Point, transformZoom, type Zoom } from './zoom';
 

@@ -89,7 +89,8 @@ export function RowLabels({ labels }: { labels: readonly string[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: CHART_FONT_SIZE },
+  // The padding keeps stacked marks, such as Thai vowels, from being clipped.
+  text: { fontSize: CHART_FONT_SIZE, paddingVertical: 2, marginVertical: -2 },
   columnLabels: { height: LABEL_ROW_HEIGHT },
   columnLabel: { position: 'absolute', height: LABEL_ROW_HEIGHT, justifyContent: 'center' },
   rowLabels: { maxWidth: '30%', paddingTop: LABEL_ROW_HEIGHT, paddingEnd: SPACING.xs },

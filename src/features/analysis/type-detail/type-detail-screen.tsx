@@ -10,6 +10,7 @@ import { CardPlaceholders } from '@/features/analysis/card-placeholders';
 import { GoalCard } from '@/features/goals/goal-card';
 import { useRecordType, useToday } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
+import { useFormat } from '@/i18n/localization-context';
 import { RowGroup } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
@@ -25,7 +26,8 @@ import { RangeSection } from './range-section';
 import { useTypeDetailQuery } from './use-type-detail-query';
 
 // Estimates that decide, with no measuring pass, whether the name fits beside the month stepper.
-const HEADER_CONTROLS_WIDTH = 260;
+const HEADER_CONTROLS_WIDTH = 196;
+const MONTH_CHARACTER_WIDTH = 9;
 const TITLE_CHARACTER_WIDTH = 12;
 
 function TypeDetail({ recordType, month }: { recordType: RecordType; month: YearMonth }): ReactElement {
@@ -89,6 +91,7 @@ export function TypeDetailScreen({
   onChangeMonth,
 }: TypeDetailScreenProps): ReactElement | null {
   const navigation = useNavigation();
+  const format = useFormat();
   const recordType = useRecordType(typeId);
   const { width, fontScale } = useWindowDimensions();
 
@@ -99,8 +102,9 @@ export function TypeDetailScreen({
   if (!recordType) return null;
 
   const titleWidth = recordType.name.length * TITLE_CHARACTER_WIDTH;
+  const monthWidth = format.month(month, 'shortWithYear').length * MONTH_CHARACTER_WIDTH;
   const isStepperInHeader =
-    (titleWidth + HEADER_CONTROLS_WIDTH) * Math.min(fontScale, COMPACT_FONT_SCALE) <= width;
+    (titleWidth + monthWidth + HEADER_CONTROLS_WIDTH) * Math.min(fontScale, COMPACT_FONT_SCALE) <= width;
   return (
     <Screen
       title={recordType.name}
