@@ -24,6 +24,14 @@ async function switchLanguage(page: Page, languageTag: string) {
   await page.evaluate((tag) => window.switchLanguage(tag), languageTag);
 }
 
+async function waitForImages(page: Page) {
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+    ),
+  );
+}
+
 async function captureVariants(page: Page, name: string, { isLongPage = false } = {}) {
   for (const variantName of selectedVariantNames) {
     const { colorScheme = 'light', viewport = PHONE, fontScale, languageTag } = VARIANTS[variantName];
@@ -32,6 +40,7 @@ async function captureVariants(page: Page, name: string, { isLongPage = false } 
     await page.emulateMedia({ colorScheme });
     if (languageTag) await switchLanguage(page, languageTag);
     await page.waitForTimeout(languageTag ? 1200 : 700);
+    await waitForImages(page);
     const restoreFontScale = fontScale && (await applyFontScale(page, fontScale));
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
     // The launcher decides a widget's size, so its cells can be smaller than a target in the app.

@@ -9,7 +9,7 @@ import { SetupScreen } from '@/features/setup/setup-screen';
 import { useSettings } from '@/features/shared/app-state';
 import type { TabParamList } from '@/features/shared/routes';
 
-import { getAnalysisTab } from './lazy-screens';
+import { getAnalysisNavigator } from './lazy-screens';
 import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -20,7 +20,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ title: t`Calendar` }} />
-      <Tabs.Screen name="Analysis" getComponent={getAnalysisTab} options={{ title: t`Analysis` }} />
+      <Tabs.Screen name="Analysis" getComponent={getAnalysisNavigator} options={{ title: t`Analysis` }} />
       <Tabs.Screen name="Types" component={TypesScreen} options={{ title: t`Types` }} />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t`Settings` }} />
     </Tabs.Navigator>

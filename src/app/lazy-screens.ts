@@ -5,9 +5,10 @@ import type { ComponentType } from 'react';
 
 import type { RootScreenProps } from '@/features/shared/routes';
 
-export function getAnalysisTab(): ComponentType {
-  return (require('@/features/analysis/analysis-tab') as typeof import('@/features/analysis/analysis-tab'))
-    .AnalysisTab;
+export function getAnalysisNavigator(): ComponentType {
+  return (
+    require('@/features/analysis/analysis-navigator') as typeof import('@/features/analysis/analysis-navigator')
+  ).AnalysisNavigator;
 }
 
 export function getReportScreen(): ComponentType<RootScreenProps<'Report'>> {

@@ -49,7 +49,12 @@ export function StoredPhoto({
     );
   }
   return (
-    <View accessible role="img" aria-label={t`Photo`} style={[styles.frame, style]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t`Photo`}
+      style={[styles.frame, isCompact && { backgroundColor: outline }, style]}
+    >
       <Image
         source={{ uri: files.getImageUri(getPhotoUri(files, photoPath)) }}
         contentFit={contentFit}
