@@ -5,10 +5,10 @@ import { groupBy } from '@/domain/collections/group-by';
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { RecordType } from '@/domain/record-types/record-type';
 import { useDayQuery } from '@/features/day-sheet/use-day-query';
+import { useGoalLabels } from '@/features/goals/use-goal-labels';
 import { useRecordTypes } from '@/features/shared/app-state';
 import { useFormat } from '@/i18n/localization-context';
 import { TypeChip } from '@/ui/type-chip';
-import { useGoalLabels } from '@/features/goals/use-goal-labels';
 
 interface QuickEntryChipProps {
   recordType: RecordType;
