@@ -114,6 +114,18 @@ describe('a number chip', () => {
     await waitFor(async () => expect(await listEntries(context)).toMatchObject([{ value: expectedValue }]));
   });
 
+  it("keeps its sheet open when an earlier tap's write finishes", async () => {
+    const { database } = await openJanuary18();
+    const blockingTransaction = await database.startTransaction().execute();
+    await press('Log Walk');
+    await press('Log Weight');
+
+    await blockingTransaction.rollback().execute();
+
+    await screen.findByText('Walk logged', { includeHiddenElements: true });
+    expect(screen.getByLabelText('Value')).toBeOnTheScreen();
+  });
+
   it('enters a negative value with the sign button', async () => {
     await openJanuary18();
     await press('Log Weight');

@@ -34,7 +34,6 @@ export function useQuickEntry(date?: LocalDate): QuickEntryControls {
   const confirmEntry = (entry: Entry): void => {
     haptics.playConfirmation();
     undo.reset();
-    setNumberType(null);
     setLoggedEntry(entry);
   };
   const log = useServiceMutation(logEntry, confirmEntry);
@@ -71,6 +70,7 @@ export function useQuickEntry(date?: LocalDate): QuickEntryControls {
           recordType={numberType}
           date={date ?? getToday(clock)}
           onLogged={(entry) => {
+            setNumberType(null);
             clearErrors();
             confirmEntry(entry);
           }}
