@@ -22,7 +22,7 @@ function parseNumber(text: string, decimalSeparator: DecimalSeparator): number |
   return result.ok ? result.value : null;
 }
 
-/** The decimal separator that an unambiguous number reveals, if it has any separator. */
+/** The decimal separator that an unambiguous number reveals, if it contains a separator. */
 function inferSeparator(text: string): DecimalSeparator | undefined {
   if (AMBIGUOUS_NUMBER.test(text) || parseNumber(text, '.') === null) return undefined;
   const separators = text.replace(/[^.,]/g, '');
