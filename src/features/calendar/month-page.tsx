@@ -3,7 +3,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { layoutMonth } from '@/domain/calendar/month-layout';
 import type { LocalDate } from '@/domain/dates/local-date';
 import type { YearMonth } from '@/domain/dates/year-month';
-import { useToday, useWeekStart } from '@/features/shared/app-state';
+import { useSettings, useToday, useWeekStart } from '@/features/shared/app-state';
 import { LoadError } from '@/features/shared/query-view';
 import { useServiceQuery } from '@/features/shared/use-service-query';
 import { loadMonth } from '@/services/calendar/load-calendar';
@@ -30,7 +30,8 @@ export const MonthPage = memo(function MonthPage({
 }: MonthPageProps): ReactElement | ReactElement[] {
   const today = useToday();
   const weekStart = useWeekStart();
-  const monthQuery = { yearMonth, weekStart, typeIds };
+  const { showExpectedDates } = useSettings();
+  const monthQuery = { yearMonth, weekStart, typeIds, showExpectedDates };
   const { data, isError, refetch } = useServiceQuery(
     ['month', monthQuery],
     (context) => loadMonth(context, monthQuery),

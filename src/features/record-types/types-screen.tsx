@@ -37,7 +37,8 @@ function TypeRow({ recordType, entryCount, controls }: TypeRowProps): ReactEleme
     kind === 'count'
       ? t({ message: 'Count', context: 'kind of type' })
       : t({ message: 'Number', context: 'kind of type' }),
-    unit,
+    // Isolated, so that a Latin unit does not reorder a right-to-left line.
+    unit && `\u2068${unit}\u2069`,
     entryCount !== undefined && t`${plural(entryCount, { one: '# entry', other: '# entries' })}`,
   ];
   return (

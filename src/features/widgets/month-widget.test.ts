@@ -138,3 +138,13 @@ it('asks for a type when there is none', async () => {
 it('draws before the launcher has reported a size', async () => {
   expect(listCellUris(await drawMonthWidget({}, { size: { width: 0, height: 0 } }))).toHaveLength(42);
 });
+
+it('draws no mark on an expected date, where it would look like an entry', async () => {
+  const weeklyDates = ['2026-12-21', '2026-12-28', '2027-01-04', '2027-01-11', '2027-01-18'];
+  const tree = await drawMonthWidget({
+    recordTypes: [walk],
+    entries: weeklyDates.map((date) => buildEntry(walk, date)),
+  });
+
+  expect(listFilledNodes(tree, walk.color)).toHaveLength(3);
+});

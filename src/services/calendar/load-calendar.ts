@@ -1,7 +1,6 @@
 import { listEntriesInRange } from '@/database/entry-repository';
 import { listHolidaysInRange } from '@/database/holiday-repository';
 import { listRecordTypes } from '@/database/record-type-repository';
-import { getSettings } from '@/database/settings-repository';
 import { layoutMonth, type MonthLayout } from '@/domain/calendar/month-layout';
 import type { LocalEvent } from '@/domain/calendar-import/imported-event';
 import type { DateRange, LocalDate, WeekStart } from '@/domain/dates/local-date';
@@ -23,6 +22,7 @@ export interface MonthQuery {
   weekStart: WeekStart;
   /** When set, only these types are shown, and no imported events. */
   typeIds?: readonly string[] | null;
+  showExpectedDates?: boolean;
 }
 
 async function loadCalendarContent(context: ServiceContext, range: DateRange): Promise<CalendarContent> {
@@ -40,11 +40,10 @@ export function loadDay(context: ServiceContext, date: LocalDate): Promise<Calen
 
 export async function loadMonth(
   context: ServiceContext,
-  { yearMonth, weekStart, typeIds }: MonthQuery,
+  { yearMonth, weekStart, typeIds, showExpectedDates }: MonthQuery,
 ): Promise<MonthLayout> {
   const content = await loadCalendarContent(context, getMonthRange(yearMonth));
   const recordTypes = await listRecordTypes(context.database);
-  const { showExpectedDates } = await getSettings(context.database);
   const expectedDates = showExpectedDates ? await loadExpectedDates(context) : [];
   const filteredContent = typeIds
     ? { ...content, recordTypes: recordTypes.filter(({ id }) => typeIds.includes(id)), events: [] }
