@@ -1,10 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { LocalDate } from '@/domain/dates/local-date';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/local-time';
 import type { Platform } from '@/platform/platform';
 import { getToday } from '@/services/current-time';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Today's date and the time zone, checked at each full minute and on each return to the foreground. */
 export function useDeviceDay({ clock, lifecycle }: Platform): { today: LocalDate; timeZone: string } {

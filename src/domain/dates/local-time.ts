@@ -15,7 +15,7 @@ export type LocalDateTime = string;
 /** An instant as ISO 8601 in UTC, as from `Date.toISOString`. */
 export type Timestamp = string;
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function isLocalTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { QuickEntryChips } from '@/features/quick-entry/quick-entry-chips';
 import { useQuickEntry } from '@/features/quick-entry/use-quick-entry';
-import { useRecordTypes, useToday } from '@/features/shared/app-state';
+import { useActiveRecordTypes, useToday } from '@/features/shared/app-state';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Illustration } from '@/ui/illustration';
@@ -18,7 +18,7 @@ export function LogTodayBar(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { logType, feedback } = useQuickEntry();
-  const hasActiveTypes = useRecordTypes().some(({ archivedAt }) => archivedAt === null);
+  const hasActiveTypes = useActiveRecordTypes().length > 0;
   const openTypeEditor = (): void => navigation.navigate('TypeEditor', {});
 
   if (!hasActiveTypes) {

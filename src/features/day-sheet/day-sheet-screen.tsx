@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { addDays, type LocalDate, MAX_DATE, MIN_DATE } from '@/domain/dates/local-date';
 import { QuickEntryChips } from '@/features/quick-entry/quick-entry-chips';
 import { useQuickEntry } from '@/features/quick-entry/use-quick-entry';
-import { useRecordTypes, useToday } from '@/features/shared/app-state';
+import { useActiveRecordTypes, useToday } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
 import type { RootScreenProps } from '@/features/shared/routes';
 import { useFormat } from '@/i18n/localization-context';
@@ -75,7 +75,7 @@ function DayActions({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const { logType, feedback } = useQuickEntry(date);
-  const hasActiveTypes = useRecordTypes().some(({ archivedAt }) => archivedAt === null);
+  const hasActiveTypes = useActiveRecordTypes().length > 0;
   if (!hasActiveTypes)
     return (
       <Button

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
 
 import { createDraftFromEntry, createEmptyDraft, type EntryDraft } from '@/domain/entries/entry-draft';
-import { useRecordTypes, useServiceContext } from '@/features/shared/app-state';
+import { useActiveRecordTypes, useServiceContext } from '@/features/shared/app-state';
 import { QueryView } from '@/features/shared/query-view';
 import type { RootScreenProps } from '@/features/shared/routes';
 import { useServiceQuery } from '@/features/shared/use-service-query';
@@ -20,7 +20,7 @@ export function EntryEditorScreen({
   const { t } = useLingui();
   const { decimalSeparator } = useLocalization().preferences;
   const { platform } = useServiceContext();
-  const activeTypes = useRecordTypes().filter(({ archivedAt }) => archivedAt === null);
+  const activeTypes = useActiveRecordTypes();
   const onlyTypeId = activeTypes.length === 1 ? activeTypes[0]?.id : undefined;
 
   const [entryId] = useState(() => ('entryId' in params ? params.entryId : platform.createUuid()));

@@ -6,7 +6,7 @@ import type { LocalDate } from '@/domain/dates/local-date';
 import type { RecordType } from '@/domain/record-types/record-type';
 import { useDayQuery } from '@/features/day-sheet/use-day-query';
 import { useGoalLabels } from '@/features/goals/use-goal-labels';
-import { useRecordTypes } from '@/features/shared/app-state';
+import { useActiveRecordTypes } from '@/features/shared/app-state';
 import { useFormat } from '@/i18n/localization-context';
 import { TypeChip } from '@/ui/type-chip';
 
@@ -56,22 +56,20 @@ export function QuickEntryChips({
     (entry) => entry.typeId,
   );
 
-  return useRecordTypes()
-    .filter(({ archivedAt }) => archivedAt === null)
-    .map((recordType) => {
-      const entries = entriesByTypeId.get(recordType.id) ?? [];
-      const latestValue = entries.at(-1)?.value ?? null;
-      const countLabel = entries.length > 0 ? `×${entries.length}` : '';
-      const loggedText = latestValue === null ? countLabel : format.quantity(latestValue, recordType.unit);
-      return (
-        <QuickEntryChip
-          key={recordType.id}
-          recordType={recordType}
-          loggedText={loggedText}
-          goalText={goalLabels.get(recordType.id)?.text}
-          goalLabel={goalLabels.get(recordType.id)?.accessibilityLabel}
-          onPress={onPress}
-        />
-      );
-    });
+  return useActiveRecordTypes().map((recordType) => {
+    const entries = entriesByTypeId.get(recordType.id) ?? [];
+    const latestValue = entries.at(-1)?.value ?? null;
+    const countLabel = entries.length > 0 ? `×${entries.length}` : '';
+    const loggedText = latestValue === null ? countLabel : format.quantity(latestValue, recordType.unit);
+    return (
+      <QuickEntryChip
+        key={recordType.id}
+        recordType={recordType}
+        loggedText={loggedText}
+        goalText={goalLabels.get(recordType.id)?.text}
+        goalLabel={goalLabels.get(recordType.id)?.accessibilityLabel}
+        onPress={onPress}
+      />
+    );
+  });
 }

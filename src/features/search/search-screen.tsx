@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EntryList } from '@/features/entries/entry-list';
-import { useRecordTypes } from '@/features/shared/app-state';
+import { useActiveRecordTypes } from '@/features/shared/app-state';
 import { LoadError } from '@/features/shared/query-view';
 import type { RootScreenProps } from '@/features/shared/routes';
 import { IconButton } from '@/ui/button';
@@ -23,9 +23,7 @@ const MAX_SUGGESTION_COUNT = 8;
 
 function SearchIntroduction({ onSelect }: { onSelect: (typeName: string) => void }): ReactElement {
   const { t } = useLingui();
-  const suggestedTypes = useRecordTypes()
-    .filter(({ archivedAt }) => archivedAt === null)
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestedTypes = useActiveRecordTypes().slice(0, MAX_SUGGESTION_COUNT);
   return (
     <EmptyState title={t`Find an entry by its memo or type`}>
       <View style={[layout.wrap, styles.suggestions]}>

@@ -41,6 +41,11 @@ export function useRecordTypes(): RecordType[] {
   return useAppState().recordTypes;
 }
 
+/** The types that are not archived, in display order. */
+export function useActiveRecordTypes(): RecordType[] {
+  return useRecordTypes().filter(({ archivedAt }) => archivedAt === null);
+}
+
 /** Undefined once the type is deleted. */
 export function useRecordType(typeId: string | undefined): RecordType | undefined {
   return useRecordTypes().find(({ id }) => id === typeId);
